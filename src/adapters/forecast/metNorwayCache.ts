@@ -1,4 +1,5 @@
 import type { Forecast } from '../../domain/forecast';
+import { hasHourAt } from '../../domain/forecastAge';
 import { HOUR_MS, toIsoString } from '../../domain/localTime';
 import type { TextResponse } from './requestText';
 
@@ -25,8 +26,5 @@ export function isUnexpired({ fetchedAt, httpCache }: Forecast, nowMs: number): 
 
 /** A forecast without the current hour is a failure, so reusing or revalidating it would block the next refresh. */
 export function isReusable(forecast: Forecast, nowMs: number): boolean {
-  const hasCurrentHour = forecast.hours.some(
-    ({ time }) => nowMs >= Date.parse(time) && nowMs < Date.parse(time) + HOUR_MS,
-  );
-  return forecast.source === 'fallback' && hasCurrentHour;
+  return forecast.source === 'fallback' && hasHourAt(forecast, nowMs);
 }

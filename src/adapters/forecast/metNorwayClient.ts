@@ -62,7 +62,10 @@ export function createMetNorwayClient({ http, clock, userAgent }: MetNorwayOptio
       const previousForecast = [recentForecastsByPlaceId.get(place.id), cachedForecast ?? undefined].find(
         (forecast) => forecast && isReusable(forecast, nowMs),
       );
-      if (previousForecast && isUnexpired(previousForecast, nowMs)) return { ok: true, forecast: previousForecast };
+      if (previousForecast && isUnexpired(previousForecast, nowMs)) {
+        storeRecentForecast(previousForecast, nowMs);
+        return { ok: true, forecast: previousForecast };
+      }
       if (backoff && nowMs >= backoff.startMs && nowMs < backoff.endMs) {
         return { ok: false, failure: { kind: 'http_status', status: TOO_MANY_REQUESTS } };
       }
