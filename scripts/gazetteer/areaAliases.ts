@@ -1,0 +1,67 @@
+/** Further names by ISO 3166-1 country code. */
+export const COUNTRY_ALIASES: Record<string, string[]> = {
+  AE: ['UAE'],
+  BA: ['Bosnia and Herzegovina'],
+  CD: ['DRC', 'DR Congo', 'Democratic Republic of the Congo'],
+  CH: ['Suisse', 'Svizzera'],
+  CI: ['Ivory Coast'],
+  CZ: ['Czech Republic'],
+  GB: ['UK', 'Great Britain', 'Britain'],
+  KR: ['Korea'],
+  MM: ['Burma'],
+  NL: ['Holland', 'The Netherlands'],
+  TR: ['Turkey'],
+  US: ['USA', 'America', 'United States of America'],
+};
+
+/** Postal abbreviations by GeoNames region code, for countries where that code is numeric and addresses use them. */
+export const REGION_ABBREVIATIONS: Record<string, Record<string, string>> = {
+  AU: { '01': 'ACT', '02': 'NSW', '03': 'NT', '04': 'QLD', '05': 'SA', '06': 'TAS', '07': 'VIC', '08': 'WA' },
+  BR: {
+    '01': 'AC',
+    '02': 'AL',
+    '03': 'AP',
+    '04': 'AM',
+    '05': 'BA',
+    '06': 'CE',
+    '07': 'DF',
+    '08': 'ES',
+    '11': 'MS',
+    '13': 'MA',
+    '14': 'MT',
+    '15': 'MG',
+    '16': 'PA',
+    '17': 'PB',
+    '18': 'PR',
+    '20': 'PI',
+    '21': 'RJ',
+    '22': 'RN',
+    '23': 'RS',
+    '24': 'RO',
+    '25': 'RR',
+    '26': 'SC',
+    '27': 'SP',
+    '28': 'SE',
+    '29': 'GO',
+    '30': 'PE',
+    '31': 'TO',
+  },
+  CA: {
+    '01': 'AB',
+    '02': 'BC',
+    '03': 'MB',
+    '04': 'NB',
+    '05': 'NL',
+    '07': 'NS',
+    '08': 'ON',
+    '09': 'PE',
+    '10': 'QC',
+    '11': 'SK',
+    '12': 'YT',
+    '13': 'NT',
+    '14': 'NU',
+  },
+};
+
+/** Countries whose GeoNames region codes are the postal abbreviations. */
+export const POSTAL_REGION_CODE_COUNTRIES = ['CH', 'US'];
