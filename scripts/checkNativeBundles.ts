@@ -1,0 +1,25 @@
+// Exports the production entry as Hermes bytecode for both platforms, and checks each bundle's sources and size.
+import { readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { findBundleViolations, formatMegabytes } from './native/findBundleViolations';
+import { PROJECT_ROOT, runExpoCli } from './native/runExpoCli';
+
+type ExportMetadata = { fileMetadata: Record<string, { bundle: string }> };
+
+const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'build', 'native');
+
+function readJson<Content>(relativePath: string): Content {
+  return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, relativePath), 'utf8'));
+}
+
+runExpoCli('expo', ['export', '-p', 'ios', '-p', 'android', '--source-maps', '--output-dir', OUTPUT_DIRECTORY]);
+
+for (const [platform, { bundle }] of Object.entries(readJson<ExportMetadata>('metadata.json').fileMetadata)) {
+  const sizeBytes = statSync(path.join(OUTPUT_DIRECTORY, bundle)).size;
+  const { sources } = readJson<{ sources: string[] }>(`${bundle}.map`);
+  console.log(`${platform}: ${formatMegabytes(sizeBytes)} of bytecode from ${sources.length} modules`);
+  for (const violation of findBundleViolations({ sizeBytes, sources })) {
+    console.error(`${platform}: ${violation}`);
+    process.exitCode = 1;
+  }
+}
