@@ -34,6 +34,7 @@ function describeConditions(window: Candidate): WindowConditions {
   const values = window.hours.map((hour) => hour.values);
   return {
     quality: getQuality(window),
+    penalties: window.penalties,
     tempC: Math.max(...values.map(({ tempC }) => tempC)),
     windKph: Math.max(...values.map(({ windKph }) => windKph)),
     gustKph: getMaximum(values.map(({ gustKph }) => gustKph)),

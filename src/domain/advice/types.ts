@@ -77,7 +77,13 @@ export type Band = TimeRange & { quality: WindowQuality };
 /** A side on which the sun does not cross the horizon is the local midnight, and its flag is false. */
 export type Daylight = TimeRange & { hasSunrise: boolean; hasSunset: boolean };
 
-export type WindowConditions = { quality: WindowQuality; tempC: number; windKph: number; gustKph: number | null };
+export type WindowConditions = {
+  quality: WindowQuality;
+  penalties: Penalty[];
+  tempC: number;
+  windKph: number;
+  gustKph: number | null;
+};
 
 type WithWindow = { window: TimeRange; latestStart: string; outlook: Outlook; conditions: WindowConditions };
 type WithoutWindow = { window: null; latestStart: null; outlook: null; conditions: null };

@@ -1,0 +1,25 @@
+import type { Units } from '../domain/settings';
+import { createTimeFormatter, type TimeFormatOptions } from './timeFormatter';
+import { createUnitFormatter } from './unitFormatter';
+
+/** The strings, with the user's units and clock and the place's time zone. */
+export type Formatter = ReturnType<typeof createFormatter>;
+
+export function createFormatter(options: TimeFormatOptions & { units: Units }) {
+  const { t, units, nowMs } = options;
+
+  /** The interpolation values for a sentence that says "rain" or "snow". */
+  function getPrecipitationNames(isSnow: boolean) {
+    const kind = isSnow ? 'snow' : 'rain';
+    return {
+      Precipitation: t(`precipitation.${kind}.capitalized`),
+      precipitation: t(`precipitation.${kind}.lowercase`),
+    };
+  }
+
+  return { t, nowMs, getPrecipitationNames, ...createTimeFormatter(options), ...createUnitFormatter(t, units) };
+}
+
+export function joinSentences(...sentences: (string | null | undefined)[]): string {
+  return sentences.filter(Boolean).join(' ');
+}

@@ -1,0 +1,21 @@
+export type TaskQueue = {
+  /** Runs `task` after every earlier task has settled. */
+  enqueue(task: () => Promise<void>): Promise<void>;
+};
+
+export function createTaskQueue(): TaskQueue {
+  let lastTask = Promise.resolve();
+  return {
+    enqueue(task) {
+      lastTask = lastTask.then(task, task);
+      return lastTask;
+    },
+  };
+}
+
+export function rejectAfterTimeout<Result>(promise: Promise<Result>, timeoutMs: number): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error(`No result within timeoutMs=${timeoutMs}`)), timeoutMs);
+    void promise.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}

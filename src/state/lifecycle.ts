@@ -1,0 +1,38 @@
+import { startAds } from './ads';
+import { getCurrentMinuteMs, updateState, type Store } from './createStore';
+import { deleteExpiredForecast, refreshForecastIfDue } from './forecastRefresh';
+import { syncNotification } from './notificationSync';
+import { loadRecords, retryFailedRecords } from './persistence';
+import { updateDeviceLocation } from './placeSelection';
+import { checkOwnership, handlePurchaseEvent } from './purchases';
+
+/** Moves the state to the present minute. The advice is recalculated before the returned promise is awaited. */
+export async function advanceClock(store: Store): Promise<void> {
+  updateState(store, { nowMs: getCurrentMinuteMs(store.services.clock) });
+  await Promise.all([deleteExpiredForecast(store), syncNotification(store)]);
+}
+
+/** Runs at launch and on each return to the foreground. No step waits for another. */
+export async function resumeApp(store: Store): Promise<void> {
+  await loadRecords(store);
+  if (store.state.failedRecords.length > 0) await retryFailedRecords(store);
+  updateState(store, { locale: store.services.locale.getPreferences() });
+  await Promise.all([
+    advanceClock(store),
+    refreshForecastIfDue(store),
+    updateDeviceLocation(store),
+    checkOwnership(store),
+    startAds(store),
+  ]);
+}
+
+/** Loads the state and subscribes to the services' events. Returns the function that unsubscribes. */
+export function startApp(store: Store): () => void {
+  const { purchases, notifications } = store.services;
+  void resumeApp(store);
+  const removeListeners = [
+    purchases.addListener((event) => void loadRecords(store).then(() => handlePurchaseEvent(store, event))),
+    notifications.addOpenListener((requestedDate) => updateState(store, { requestedDate })),
+  ];
+  return () => removeListeners.forEach((removeListener) => removeListener());
+}

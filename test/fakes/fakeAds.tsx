@@ -1,0 +1,43 @@
+import { useEffect } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import type { AdProvider, BannerProps } from '../../src/services/adProvider';
+
+export type FakeAds = AdProvider & {
+  consent: { canRequestAds: boolean; isPrivacyOptionsRequired: boolean };
+  bannerResult: 'loaded' | 'failed' | 'no_answer';
+  startCount: number;
+};
+
+export function createFakeAds(): FakeAds {
+  function Banner({ onLoaded, onFailed }: BannerProps) {
+    useEffect(() => {
+      if (ads.bannerResult === 'loaded') onLoaded();
+      if (ads.bannerResult === 'failed') onFailed();
+    }, [onLoaded, onFailed]);
+    return (
+      <View style={styles.banner}>
+        <Text allowFontScaling={false} style={styles.label}>
+          Sample banner
+        </Text>
+      </View>
+    );
+  }
+
+  const ads: FakeAds = {
+    consent: { canRequestAds: true, isPrivacyOptionsRequired: false },
+    bannerResult: 'loaded',
+    startCount: 0,
+    async start() {
+      ads.startCount += 1;
+      return ads.consent;
+    },
+    showPrivacyOptions: async () => ads.consent,
+    Banner,
+  };
+  return ads;
+}
+
+const styles = StyleSheet.create({
+  banner: { width: 320, height: 50, alignItems: 'center', justifyContent: 'center', backgroundColor: '#526377' },
+  label: { fontSize: 13, color: '#FFFFFF' },
+});
