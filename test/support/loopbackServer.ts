@@ -1,9 +1,9 @@
 // Serves the mock weather service over real HTTP on 127.0.0.1.
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Fetch } from '../../src/adapters/forecast/requestText';
-import { getProviderName, type MockWeatherService, type ProviderName } from '../fakes/mockWeatherService';
+import { type Fault, getProviderName, type MockWeatherService, type ProviderName } from '../fakes/mockWeatherService';
 
 const PARTIAL_BODY = '{"forecast":';
 
@@ -26,6 +26,7 @@ async function getClosedPort(): Promise<number> {
   return port;
 }
 
+/** Returns the type of the reply that it served. */
 async function serveRequest(service: MockWeatherService, request: IncomingMessage, response: ServerResponse) {
   const headers = Object.fromEntries(Object.entries(request.headers).map(([name, value]) => [name, String(value)]));
   const reply = await service.handleRequest(`https:/${request.url}`, headers);
@@ -45,10 +46,14 @@ async function serveRequest(service: MockWeatherService, request: IncomingMessag
       response.writeHead(reply.status, reply.headers).end(reply.body);
       break;
   }
+  return reply.type;
 }
 
 export async function startLoopbackServer(service: MockWeatherService) {
-  const server = createServer((request, response) => void serveRequest(service, request, response));
+  const replyEvents = new EventEmitter();
+  const server = createServer(async (request, response) =>
+    replyEvents.emit(await serveRequest(service, request, response)),
+  );
   const port = await listenOnFreePort(server);
   const isRefusedByProvider: Record<ProviderName, boolean> = { weatherApi: false, metNorway: false };
 
@@ -63,5 +68,10 @@ export async function startLoopbackServer(service: MockWeatherService) {
     isRefusedByProvider[provider] = isRefused;
   }
 
-  return { fetch, setConnectionRefused, close: () => closeServer(server) };
+  /** Resolves when the next reply of this `type` has been served. */
+  async function waitForReply(type: Fault['type']): Promise<void> {
+    await once(replyEvents, type);
+  }
+
+  return { fetch, setConnectionRefused, waitForReply, close: () => closeServer(server) };
 }

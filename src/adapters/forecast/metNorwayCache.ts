@@ -1,6 +1,7 @@
 import type { Forecast } from '../../domain/forecast';
 import { hasHourAt } from '../../domain/forecastAge';
 import { HOUR_MS, toIsoString } from '../../domain/localTime';
+import { isPlausibleInstant } from './normalizeHours';
 import type { TextResponse } from './requestText';
 
 /** `Expires` is normally about 30 minutes ahead. The cap keeps a wrong header from suspending requests for long. */
@@ -8,7 +9,7 @@ const MAX_REUSE_MS = 2 * HOUR_MS;
 
 function parseHttpDate(header: string | null): string | null {
   const instantMs = Date.parse(header ?? '');
-  return Number.isNaN(instantMs) ? null : toIsoString(instantMs);
+  return isPlausibleInstant(instantMs) ? toIsoString(instantMs) : null;
 }
 
 /** Returns `forecast` with the response's cache headers. A 304 may omit `Last-Modified`, which then stays as it was. */

@@ -129,6 +129,7 @@ test('a WeatherAPI forecast is never revalidated', async () => {
 test.each([
   ['Expires is missing', {}, 0],
   ['Expires is not a date', { Expires: 'never' }, 0],
+  ['Expires has a five-digit year', { Expires: 'Thu, 01 Jan 20099 00:00:00 GMT' }, 0],
   ['Expires is in 2099 and two hours have passed', { Expires: 'Thu, 01 Jan 2099 00:00:00 GMT' }, 120],
   ['the clock was set back', { Expires: 'Tue, 12 May 2026 16:50:00 GMT' }, -10],
 ])('a new request is sent when %s', async (_, headers, elapsedMin) => {
