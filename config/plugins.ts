@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { BRAND_COLORS } from './brandColors';
+import { DARK_PALETTE, LIGHT_PALETTE } from '../src/theme/colors';
 import type { BuildValues } from './buildValues';
 
 const LOCATION_PROMPT =
@@ -31,15 +31,15 @@ export function createPlugins({ isProduction, adMobAppIds }: BuildValues): ExpoC
     ],
     [
       'expo-notifications',
-      { icon: './assets/notification-icon.png', color: BRAND_COLORS.accent, enableRemoteNotifications: false },
+      { icon: './assets/notification-icon.png', color: LIGHT_PALETTE.accent, enableRemoteNotifications: false },
     ],
     [
       'expo-splash-screen',
       {
         image: './assets/splash-light.png',
         imageWidth: 184,
-        backgroundColor: BRAND_COLORS.lightBackground,
-        dark: { image: './assets/splash-dark.png', backgroundColor: BRAND_COLORS.darkBackground },
+        backgroundColor: LIGHT_PALETTE.background,
+        dark: { image: './assets/splash-dark.png', backgroundColor: DARK_PALETTE.background },
       },
     ],
     [
