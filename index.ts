@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 import { App } from './src/App';
 import { defineBackgroundRefreshTask } from './src/adapters/native/backgroundScheduler';
@@ -13,5 +14,7 @@ function Root() {
   return createElement(App, { store });
 }
 
+// `App` hides the splash screen once it can draw its first screen.
+void preventAutoHideAsync();
 defineBackgroundRefreshTask(() => runBackgroundRefresh(store));
 registerRootComponent(Root);

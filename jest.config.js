@@ -16,6 +16,8 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'i18next',
   'react-i18next',
   'suncalc',
+  'fast-check',
+  'pure-rand',
 ];
 const transformIgnorePatterns = [
   `/node_modules/(?!(${TRANSFORMED_PACKAGE_PREFIXES.join('|')}))`,

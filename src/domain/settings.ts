@@ -1,7 +1,10 @@
 import { getMinuteOfDay } from './localTime';
 
-export type WashMode = 'home' | 'carwash';
-export type Strategy = 'best' | 'soonest';
+export const WASH_MODES = ['home', 'carwash'] as const;
+export const STRATEGIES = ['best', 'soonest'] as const;
+
+export type WashMode = (typeof WASH_MODES)[number];
+export type Strategy = (typeof STRATEGIES)[number];
 
 /** Clock times as HH:mm. */
 export type LocalTimeRange = { start: string; end: string };

@@ -18,6 +18,7 @@ export type TimelineBand = Interval & { quality: WindowQuality };
 
 export type Timeline = Interval & {
   hours: TimelineHour[];
+  days: (Interval & { date: string })[];
   bands: TimelineBand[];
   nights: Interval[];
   rainPeriods: Interval[];
@@ -71,6 +72,7 @@ export function buildTimeline({ forecast, place, settings, now }: AdviceInput, a
   return {
     ...span,
     hours,
+    days: days.filter((day) => hasOverlap(day, span)).map((day) => ({ ...clipInterval(day, span), date: day.date })),
     bands,
     nights: findGaps(span, limits.daylight),
     rainPeriods: mergeIntervals(hours.filter((hour) => hour.weather?.blockers.includes('rain'))),

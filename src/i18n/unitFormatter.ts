@@ -25,8 +25,8 @@ export function createUnitFormatter(t: TFunction, { tempUnit, rainUnit, windUnit
   }
 
   /** An amount above zero is never rounded down to 0. */
-  function getRainFigure(precipMm: number): Figure {
-    const decimalCount = RAIN_DECIMAL_COUNT[rainUnit];
+  function getRainFigure(precipMm: number, extraDecimalCount = 0): Figure {
+    const decimalCount = RAIN_DECIMAL_COUNT[rainUnit] + extraDecimalCount;
     const smallestAmount = 10 ** -decimalCount;
     const amount = rainUnit === 'mm' ? precipMm : precipMm / MM_PER_INCH;
     const isTrace = amount > 0 && amount < smallestAmount;
@@ -34,8 +34,8 @@ export function createUnitFormatter(t: TFunction, { tempUnit, rainUnit, windUnit
     return { value, unit: t(`unit.${rainUnit}`), isTrace };
   }
 
-  function formatRain(precipMm: number): string {
-    const { value, unit, isTrace } = getRainFigure(precipMm);
+  function formatRain(precipMm: number, extraDecimalCount = 0): string {
+    const { value, unit, isTrace } = getRainFigure(precipMm, extraDecimalCount);
     const quantity = t('unit.quantity', { value, unit });
     return isTrace ? t('unit.trace', { quantity }) : quantity;
   }

@@ -3,7 +3,14 @@ import { z } from 'zod';
 import type { Forecast } from '../domain/forecast';
 import { isKnownTimeZone } from '../domain/localTime';
 import type { Place } from '../domain/place';
-import { createDefaultSettings, DURATION_LIMITS, type Settings, type Units } from '../domain/settings';
+import {
+  createDefaultSettings,
+  DURATION_LIMITS,
+  STRATEGIES,
+  WASH_MODES,
+  type Settings,
+  type Units,
+} from '../domain/settings';
 import type { KeyValueStorage } from '../services/keyValueStorage';
 
 const RECORD_VERSION = 1;
@@ -80,14 +87,14 @@ const forecast = z.object({
 function createSettingsSchema(defaults: Settings): z.ZodType<Settings> {
   const { durationMinByMode, availability } = defaults;
   return z.object({
-    washMode: z.enum(['home', 'carwash']).catch(defaults.washMode),
+    washMode: z.enum(WASH_MODES).catch(defaults.washMode),
     durationMinByMode: z
       .object({
         home: durationMin.catch(durationMinByMode.home),
         carwash: durationMin.catch(durationMinByMode.carwash),
       })
       .catch(durationMinByMode),
-    strategy: z.enum(['best', 'soonest']).catch(defaults.strategy),
+    strategy: z.enum(STRATEGIES).catch(defaults.strategy),
     availability: z
       .object({ weekday: timeRange.catch(availability.weekday), weekend: timeRange.catch(availability.weekend) })
       .catch(availability),

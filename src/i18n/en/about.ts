@@ -37,8 +37,8 @@ export const about = {
         text: 'At home it’s only workable from {{temperature}} with under {{cloud}} cloud and a UV index of {{uv}} or more, or from {{extreme}} in any sky.',
       },
       outlook: {
-        title: 'The {{hours}} hours afterwards',
-        text: 'Dry means under {{dryChance}} in every hour and under {{dryAmount}} in all. Rain is likely from {{wetChance}} or {{wetAmount}}, and then the answer is not to wash. Anything else, or a forecast that ends too soon, is uncertain.',
+        title: 'After the wash',
+        text: 'The next {{hours}} hours are dry with under {{dryChance}} in every hour and under {{dryAmount}} in all. Rain is likely from {{wetChance}} or {{wetAmount}}, and then the answer is not to wash. Anything else, or a forecast that ends too soon, is uncertain.',
       },
       strategy: {
         title: 'Best or Soonest',

@@ -84,7 +84,6 @@ export const advice = {
     nextTitle: 'Next window · {{day}}',
     none: 'No time fits',
     unknown: 'Not forecast yet',
-    noDaySuits: 'None of the next three days suits a wash.',
     anyTime: 'Any time',
     best: 'Best window {{range}}',
     thenRain: '{{range}}, then {{precipitation}}',
@@ -112,8 +111,8 @@ export const advice = {
     littleRainSoFar: 'Little rain so far',
     noRain: 'No rain forecast',
     littleRain: 'Little rain forecast',
-    peak: 'peak',
-    chanceNotGiven: 'chance not given',
+    figures: 'peak\u00A0{{chance}} · {{amount}}',
+    figuresWithoutChance: 'chance not given · {{amount}}',
   },
   reason: {
     title: { obstacles: 'What’s in the way', avoidable: 'Hours to avoid', none: 'Nothing in the way' },

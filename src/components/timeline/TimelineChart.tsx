@@ -1,0 +1,106 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { AccessibilityInfo, Animated, StyleSheet, View, type ScrollViewInstance } from 'react-native';
+import type { Timeline, TimelineHour } from '../../domain/timeline';
+import { useFormatter } from '../../i18n/FormatterContext';
+import { describeHourForScreenReader } from '../../i18n/describeTimeline';
+import type { Formatter } from '../../i18n/formatter';
+import { listQualityLegendItems } from '../advice/qualityLegend';
+import { Card } from '../base/Card';
+import { Legend, type LegendItem } from '../base/Legend';
+import { Row } from '../base/Row';
+import { useMeasuredWidth } from '../base/useMeasuredWidth';
+import { HourMarker, HourTargets } from './HourSelection';
+import { TimelineAxis } from './TimelineAxis';
+import { TimelineLabels } from './TimelineLabels';
+import { TimelineOverview } from './TimelineOverview';
+import { TimelinePlot } from './TimelinePlot';
+import { COLUMN_WIDTH, getRainScaleMm } from './geometry';
+
+const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+function listLegendItems(format: Formatter, timeline: Timeline): LegendItem[] {
+  const { t } = format;
+  const hasUnknownHour = timeline.hours.some(({ weather }) => !weather || weather.chancePct === null);
+  const items: LegendItem[] = [
+    { label: t('legend.chance'), color: 'rainChanceBar' },
+    { label: t('legend.rainfall'), color: 'rainfallLine', shape: 'line' },
+    ...listQualityLegendItems(format, timeline.bands),
+    { label: t('legend.night'), color: 'nightBand', shape: 'outlined' },
+  ];
+  return hasUnknownHour ? [...items, { label: t('legend.unknown'), color: 'surface', shape: 'dashed' }] : items;
+}
+
+type TimelineChartProps = {
+  timeline: Timeline;
+  selectedHour: TimelineHour;
+  selectedIndex: number;
+  /** Must keep its identity between renders, so that selecting an hour redraws only the marker. */
+  onSelect: (index: number) => void;
+};
+
+export function TimelineChart({ timeline, selectedHour, selectedIndex, onSelect }: TimelineChartProps) {
+  const format = useFormatter();
+  const scrollView = useRef<ScrollViewInstance>(null);
+  const [scrollX] = useState(() => new Animated.Value(0));
+  const [viewportWidth, measureViewport] = useMeasuredWidth();
+  const rainScaleMm = useMemo(() => getRainScaleMm(timeline, format.rainUnit), [timeline, format.rainUnit]);
+  const legendItems = useMemo(() => listLegendItems(format, timeline), [format, timeline]);
+  const handleScroll = useMemo(
+    () => Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], { useNativeDriver: true }),
+    [scrollX],
+  );
+
+  useEffect(() => {
+    const x = Math.max(0, (selectedIndex + 0.5) * COLUMN_WIDTH - viewportWidth / 2);
+    void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) =>
+      scrollView.current?.scrollTo({ x, animated: !isReduced }),
+    );
+  }, [selectedIndex, viewportWidth]);
+
+  const seekTo = (chartX: number) =>
+    scrollView.current?.scrollTo({ x: Math.max(0, chartX - viewportWidth / 2), animated: false });
+
+  return (
+    <Card style={styles.card}>
+      <Row
+        accessible
+        role="slider"
+        aria-label={format.t('timeline.chart')}
+        aria-valuetext={describeHourForScreenReader(format, selectedHour)}
+        accessibilityActions={STEP_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onSelect(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
+        }
+        gap={0}
+        align="stretch"
+      >
+        <TimelineAxis side="left" color="textMuted" formatLabel={(fraction) => format.formatPercent(fraction * 100)} />
+        <Animated.ScrollView
+          ref={scrollView}
+          horizontal
+          importantForAccessibility="no-hide-descendants"
+          showsHorizontalScrollIndicator={false}
+          onLayout={measureViewport}
+          onScroll={handleScroll}
+          scrollEventThrottle={16}
+        >
+          <View>
+            <TimelinePlot timeline={timeline} rainScaleMm={rainScaleMm} />
+            <TimelineLabels timeline={timeline} />
+            <HourMarker hour={selectedHour} index={selectedIndex} rainScaleMm={rainScaleMm} />
+            <HourTargets onSelect={onSelect} />
+          </View>
+        </Animated.ScrollView>
+        <TimelineAxis
+          side="right"
+          color="rainfallLine"
+          formatLabel={(fraction) => format.formatRain(fraction * rainScaleMm)}
+        />
+      </Row>
+      <TimelineOverview timeline={timeline} scrollX={scrollX} viewportWidth={viewportWidth} onSeek={seekTo} />
+      <Legend items={legendItems} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 4, paddingHorizontal: 10, paddingTop: 8 } });
