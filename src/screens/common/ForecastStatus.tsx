@@ -35,6 +35,11 @@ export function StatusLine({ color = 'text' }: { color?: 'text' | 'textMuted' })
           {isRefreshing && ` · ${t('status.updating')}`}
         </AppText>
       )}
+      {!advice && isRefreshing && (
+        <AppText variant="caption" color={color}>
+          {t('status.loading')}
+        </AppText>
+      )}
       {advice && isOffline && !isRefreshing && <TextButton {...retryAction} color="text" />}
       {zoneText !== null && (
         <AppText variant="caption" color={color} style={styles.fullLine}>

@@ -49,7 +49,7 @@ function PurchaseControl() {
 
 export function RemoveAdsRow() {
   const { t } = useFormatter();
-  const { entitlement, purchaseStatus } = useAppState();
+  const { entitlement, price, purchaseStatus } = useAppState();
   if (entitlement.adFree) {
     const checkMark = <Icon name="CircleCheck" size={24} color="good" />;
     return (
@@ -61,7 +61,8 @@ export function RemoveAdsRow() {
       />
     );
   }
-  const subtitle = t(purchaseStatus === 'purchasing' ? 'settings.ads.purchasing' : 'settings.ads.removeText');
+  const restingText = t(price.status === 'loading' ? 'settings.ads.loadingPrice' : 'settings.ads.removeText');
+  const subtitle = purchaseStatus === 'purchasing' ? t('settings.ads.purchasing') : restingText;
   return (
     <ListRow icon="BadgeCheck" title={t('settings.ads.remove')} subtitle={subtitle}>
       <PurchaseControl />

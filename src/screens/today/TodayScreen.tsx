@@ -28,7 +28,7 @@ export function TodayScreen() {
 
   const placeholderHeroProps = {
     headline: missingAdvice?.title ?? format.t('status.loadingTitle'),
-    summary: missingAdvice?.text ?? format.t('status.loading'),
+    summary: missingAdvice?.text ?? format.t('status.loadingText'),
     scene: 'cloudy' as const,
   };
   const heroProps = today ? getDayHeroProps(format, advice, today) : placeholderHeroProps;
