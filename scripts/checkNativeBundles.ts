@@ -8,16 +8,22 @@ type ExportMetadata = { fileMetadata: Record<string, { bundle: string }> };
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'build', 'native');
 
+/** The Hermes compiler has no binary for Linux on Arm, so the check measures minified JavaScript there. */
+const IS_BYTECODE = !(process.platform === 'linux' && process.arch === 'arm64');
+
 function readJson<Content>(relativePath: string): Content {
   return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, relativePath), 'utf8'));
 }
 
-runExpoCli('expo', ['export', '-p', 'ios', '-p', 'android', '--source-maps', '--output-dir', OUTPUT_DIRECTORY]);
+const exportArguments = ['export', '-p', 'ios', '-p', 'android', '--source-maps', '--output-dir', OUTPUT_DIRECTORY];
+runExpoCli('expo', IS_BYTECODE ? exportArguments : [...exportArguments, '--no-bytecode']);
 
 for (const [platform, { bundle }] of Object.entries(readJson<ExportMetadata>('metadata.json').fileMetadata)) {
   const sizeBytes = statSync(path.join(OUTPUT_DIRECTORY, bundle)).size;
   const { sources } = readJson<{ sources: string[] }>(`${bundle}.map`);
-  console.log(`${platform}: ${formatMegabytes(sizeBytes)} of bytecode from ${sources.length} modules`);
+  console.log(
+    `${platform}: ${formatMegabytes(sizeBytes)} of ${IS_BYTECODE ? 'bytecode' : 'JavaScript'} from ${sources.length} modules`,
+  );
   for (const violation of findBundleViolations({ sizeBytes, sources })) {
     console.error(`${platform}: ${violation}`);
     process.exitCode = 1;
