@@ -25,7 +25,7 @@ const transformIgnorePatterns = [
 ];
 
 /** Rendered tests and native adapter tests run once per platform. */
-function createPlatformProject({ watchPlugins: _watchPlugins, ...preset }) {
+function createPlatformProject({ watchPlugins: _watchPlugins, passWithNoTests: _passWithNoTests, ...preset }) {
   return {
     ...preset,
     testMatch: ['<rootDir>/test/**/*.test.tsx', '<rootDir>/test/adapters/native/**/*.test.ts'],

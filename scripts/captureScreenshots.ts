@@ -1,6 +1,6 @@
 // Usage: npm run screenshots -- [--narrow] [--large-text] [--full-height] [--skip-export] [NAME_PATTERN]
 import { parseArgs } from 'node:util';
-import { chromium, type Browser, type Page } from '@playwright/test';
+import { chromium, type Page } from '@playwright/test';
 import { SCENARIOS } from '../dev/scenarios';
 import type { Scenario } from '../dev/scenarios/scenario';
 import { findChromium } from './support/findChromium';
@@ -8,7 +8,7 @@ import { CHROMIUM_ARGUMENTS, enlargeText, openScenario } from './support/scenari
 import { exportWebPreview, serveWebPreview } from './support/webPreview';
 
 const COLOR_SCHEMES = ['light', 'dark'] as const;
-const SETTLE_TIME_MS = 300;
+const SETTLE_TIME_MS = 150;
 
 const flag = { type: 'boolean', default: false } as const;
 const { values: options, positionals } = parseArgs({
@@ -29,23 +29,17 @@ async function expandViewportToContent(page: Page): Promise<void> {
   await page.setViewportSize({ ...viewport, height: viewport.height + hiddenHeight });
 }
 
-async function captureScenario(
-  browser: Browser,
-  baseUrl: string,
-  name: string,
-  scenario: Scenario,
-  colorScheme: 'light' | 'dark',
-) {
-  const page = await browser.newPage({ viewport, colorScheme, deviceScaleFactor: 2, reducedMotion: 'reduce' });
-  page.setDefaultTimeout(15_000);
+async function captureScenario(page: Page, baseUrl: string, name: string, scenario: Scenario): Promise<void> {
+  await page.setViewportSize(viewport);
   await openScenario(page, baseUrl, name, scenario);
   if (options['large-text']) await enlargeText(page);
   if (options['full-height']) await expandViewportToContent(page);
-  else if (scenario.route && name.startsWith('purchase'))
-    await page.getByText('About and limits').scrollIntoViewIfNeeded();
-  await page.waitForTimeout(SETTLE_TIME_MS);
-  await page.screenshot({ path: `${outputDirectory}/${name}-${colorScheme}.png` });
-  await page.close();
+  else if (name.startsWith('purchase')) await page.getByText('About and limits').scrollIntoViewIfNeeded();
+  for (const colorScheme of COLOR_SCHEMES) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(SETTLE_TIME_MS);
+    await page.screenshot({ path: `${outputDirectory}/${name}-${colorScheme}.png` });
+  }
 }
 
 async function captureScreenshots(): Promise<void> {
@@ -55,9 +49,8 @@ async function captureScreenshots(): Promise<void> {
   const { url, server } = await serveWebPreview();
   const browser = await chromium.launch({ executablePath: findChromium(), args: CHROMIUM_ARGUMENTS });
   try {
-    for (const [name, scenario] of scenarios) {
-      await Promise.all(COLOR_SCHEMES.map((colorScheme) => captureScenario(browser, url, name, scenario, colorScheme)));
-    }
+    const page = await browser.newPage({ deviceScaleFactor: 2, reducedMotion: 'reduce' });
+    for (const [name, scenario] of scenarios) await captureScenario(page, url, name, scenario);
   } finally {
     await browser.close();
     server.close();

@@ -26,7 +26,7 @@ export const TODAY_ADVICE_SCENARIOS: Scenarios = {
     { settings: { washMode: 'carwash', strategy: 'soonest' } },
   ),
   'wait-after-shower': buildScenario(
-    'Rain 10:00–11:00. Start your wash at 11:00.',
+    'Rain 10:00–11:00. The best time to start is 11:00.',
     { overrides: { '10:00': STEADY_RAIN } },
     { now: '08:40' },
   ),

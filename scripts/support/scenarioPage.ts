@@ -2,7 +2,12 @@ import type { Page } from '@playwright/test';
 import type { Scenario, Step } from '../../dev/scenarios/scenario';
 import { TYPOGRAPHY } from '../../src/theme/tokens';
 
-export const CHROMIUM_ARGUMENTS = ['--disable-background-networking', '--disable-component-update', '--disable-sync'];
+export const CHROMIUM_ARGUMENTS = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+  '--font-render-hinting=none',
+];
 
 const SAFE_AREA_INSETS = { top: 47, bottom: 24 };
 

@@ -14,7 +14,7 @@ export function exportWebPreview(): void {
 }
 
 export async function serveWebPreview(): Promise<{ url: string; server: Server }> {
-  const server = createServer(sirv(OUTPUT_DIRECTORY));
+  const server = createServer(sirv(OUTPUT_DIRECTORY, { etag: true }));
   await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
   const address = server.address();
   if (address === null || typeof address === 'string') throw new Error('The preview server has no TCP port');

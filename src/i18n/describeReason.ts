@@ -53,8 +53,12 @@ function describeOutlookReason(context: ReasonContext, { cause, outlook }: Outlo
       const text = t(`reason.outlook.${cause}`, { ...format.getPrecipitationNames(outlook.isSnow), time });
       return { text, fix: describeRainAfterwardsFix(context) };
     }
-    case 'truncated':
-      return { text: t('reason.forecast.endsTooSoon'), fix: t('reason.forecast.checkBefore') };
+    case 'truncated': {
+      const weekday = format.formatWeekday(format.getDate(outlook.spanEnd));
+      const endsAtMidnight = format.getClockTime(outlook.spanEnd) === '00:00';
+      const text = endsAtMidnight ? t('reason.forecast.dayMissing', { weekday }) : t('reason.forecast.endsTooSoon');
+      return { text, fix: t(day.isToday ? 'reason.forecast.checkBefore' : 'reason.forecast.checkTomorrow') };
+    }
     case 'gap':
       return { text: t('reason.forecast.gap'), fix: t('reason.forecast.checkBefore') };
     case 'chance_missing':

@@ -72,11 +72,15 @@ function describeDelayCause(format: Formatter, reason: Reason | undefined): { te
   return { text: t('summary.delay.no_forecast'), end: null };
 }
 
-function describeDelay(format: Formatter, { reasons, window, outlook }: WindowAssessment): string {
+function describeDelay(format: Formatter, { reasons, window, outlook, bands }: WindowAssessment): string {
   const { t } = format;
   const cause = describeDelayCause(format, reasons[0]);
   if (cause.end !== window.start) {
-    return joinSentences(cause.text, t('summary.delay.startAt', { time: format.formatTime(window.start) }));
+    const fitsEarlier = bands.some(({ start }) => start < window.start);
+    return joinSentences(
+      cause.text,
+      t(fitsEarlier ? 'summary.delay.bestAt' : 'summary.delay.fitsFrom', { time: format.formatTime(window.start) }),
+    );
   }
   return joinSentences(
     cause.text,

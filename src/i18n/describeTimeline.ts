@@ -30,7 +30,7 @@ function describeRainPeriod(format: Formatter, timeline: Timeline, period: Inter
   if (isEndUnknown) return t('timeline.summary.from', values);
   if (hasStarted) return t('timeline.summary.until', values);
   const date = format.getDate(period.startMs);
-  if (date !== format.getDate(period.endMs)) return t('timeline.summary.between', values);
+  if (date !== format.getDate(period.endMs - 1)) return t('timeline.summary.between', values);
   const range = format.formatRange(toTimeRange(period));
   return t('timeline.summary.sameDay', { ...names, day: format.formatDayPhrase(date), range });
 }

@@ -12,9 +12,10 @@ type Avoidance = { direction: 'wait' | 'finish'; time: string };
 function findAvoidance({ format, day }: ReasonContext, { periods }: WeatherReason): Avoidance | null {
   const window = day.alternativeWindow ?? day.window;
   if (!window || periods.some(({ start, end }) => start < window.end && window.start < end)) return null;
-  const earlierPeriod = periods.filter(({ end }) => end <= window.start).pop();
-  if (earlierPeriod) return { direction: 'wait', time: format.formatTime(earlierPeriod.end) };
-  return periods[0] ? { direction: 'finish', time: format.formatTime(periods[0].start) } : null;
+  const [firstPeriod] = periods;
+  if (firstPeriod && firstPeriod.start >= window.end)
+    return { direction: 'finish', time: format.formatTime(firstPeriod.start) };
+  return { direction: 'wait', time: format.formatTime(window.start) };
 }
 
 function describeAvoidance({ format }: ReasonContext, { direction, time }: Avoidance): string {
@@ -88,24 +89,37 @@ function describeHeat(context: ReasonContext, reason: ReasonOf<'heat'>): Explana
   };
 }
 
-/** Said once a day, by the first of the cold and freezing reasons. */
+/** Said once a day, by the first of the cold and freezing reasons, and only of an hour that could be used. */
 function describeMildestHour({ format, day }: ReasonContext, reason: ReasonOf<'cold' | 'freezing'>): string | null {
   const firstReason = day.reasons.find(({ factor }) => factor === 'cold' || factor === 'freezing');
   if (!reason.mildestHour || firstReason !== reason) return null;
   const { time, tempC, isFreezing } = reason.mildestHour;
   const values = { time: format.formatTime(time), temperature: format.formatTemperature(tempC) };
-  return format.t(isFreezing ? 'reason.freezing.mildest' : 'reason.cold.mildest', values);
+  if (isFreezing) return format.t('reason.freezing.mildest', values);
+  if (!day.window) return null;
+  return format.t(day.verdict === 'not_today' ? 'reason.cold.mildestAnyway' : 'reason.cold.mildest', values);
 }
 
-function describeLowTemperatureAction(context: ReasonContext, reason: ReasonOf<'cold' | 'freezing'>): string {
-  const { t } = context.format;
+function describeFreezingFix(context: ReasonContext, reason: ReasonOf<'cold' | 'freezing'>): string {
+  const { format, day } = context;
+  const mildestHour = describeMildestHour(context, reason);
   const avoidance = isDayRuledOut(context) ? null : findAvoidance(context, reason);
-  if (reason.factor === 'freezing') {
-    if (avoidance) return t(`reason.freezing.${avoidance.direction}OrIndoor`, { time: avoidance.time });
-    return t('reason.freezing.indoor');
+  if (avoidance) {
+    return joinSentences(
+      format.t(`reason.freezing.${avoidance.direction}OrIndoor`, { time: avoidance.time }),
+      mildestHour,
+    );
   }
-  if (avoidance) return describeAvoidance(context, avoidance);
-  return t(isDayRuledOut(context) ? 'reason.cold.otherDay' : 'reason.cold.warmWater');
+  if (day.reasons[0] === reason) return joinSentences(mildestHour, format.t('reason.freezing.indoor'));
+  return joinSentences(mildestHour, format.t('reason.freezing.indoorAnyway'));
+}
+
+function describeColdFix(context: ReasonContext, reason: ReasonOf<'cold' | 'freezing'>): string {
+  const { t } = context.format;
+  const mildestHour = describeMildestHour(context, reason);
+  if (isDayRuledOut(context)) return context.day.window && mildestHour ? mildestHour : t('reason.cold.otherDay');
+  const avoidance = findAvoidance(context, reason);
+  return joinSentences(avoidance ? describeAvoidance(context, avoidance) : t('reason.cold.warmWater'), mildestHour);
 }
 
 function describeLowTemperature(context: ReasonContext, reason: ReasonOf<'cold' | 'freezing'>): Explanation {
@@ -113,7 +127,7 @@ function describeLowTemperature(context: ReasonContext, reason: ReasonOf<'cold' 
   const temperature = format.formatTemperature(reason.lowestTempC);
   return {
     text: format.t(`reason.${reason.factor}.text`, { temperature, period: describePeriods(format, reason.periods) }),
-    fix: joinSentences(describeLowTemperatureAction(context, reason), describeMildestHour(context, reason)),
+    fix: reason.factor === 'cold' ? describeColdFix(context, reason) : describeFreezingFix(context, reason),
   };
 }
 

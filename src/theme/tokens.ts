@@ -7,7 +7,7 @@ export const FONT_FAMILY = {
 
 /** Body text scales to 200%. `maxScale` is lower for text that is already large, and for axis and tab labels. */
 export const TYPOGRAPHY = {
-  verdict: { fontFamily: FONT_FAMILY.extraBold, fontSize: 40, lineHeight: 46, letterSpacing: -1.2, maxScale: 1.3 },
+  verdict: { fontFamily: FONT_FAMILY.extraBold, fontSize: 40, lineHeight: 46, letterSpacing: -0.9, maxScale: 1.3 },
   title: { fontFamily: FONT_FAMILY.extraBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6, maxScale: 1.4 },
   figure: { fontFamily: FONT_FAMILY.extraBold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4, maxScale: 1.6 },
   heading: { fontFamily: FONT_FAMILY.bold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2, maxScale: 1.8 },

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../src/components/base/AppText';
 import type { AdProvider, BannerProps } from '../../src/services/adProvider';
 
 export type FakeAds = AdProvider & {
@@ -16,9 +17,9 @@ export function createFakeAds(): FakeAds {
     }, [onLoaded, onFailed]);
     return (
       <View style={styles.banner}>
-        <Text allowFontScaling={false} style={styles.label}>
+        <AppText variant="axis" color="textMuted">
           Sample banner
-        </Text>
+        </AppText>
       </View>
     );
   }
@@ -38,6 +39,5 @@ export function createFakeAds(): FakeAds {
 }
 
 const styles = StyleSheet.create({
-  banner: { width: 320, height: 50, alignItems: 'center', justifyContent: 'center', backgroundColor: '#526377' },
-  label: { fontSize: 13, color: '#FFFFFF' },
+  banner: { width: 320, height: 50, alignItems: 'center', justifyContent: 'center' },
 });

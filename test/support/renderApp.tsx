@@ -1,4 +1,5 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import './setUpRenderedTest';
+import { act, fireEvent, isHiddenFromAccessibility, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { App } from '../../src/App';
 import { createStore } from '../../src/state/createStore';
@@ -39,5 +40,13 @@ export async function advanceTime(durationMs) {
 export async function returnToForeground() {
   const [, listener] = jest.mocked(AppState.addEventListener).mock.calls.findLast(([type]) => type === 'change');
   await act(() => listener('active'));
+  await flushUpdates();
+}
+
+export async function pullToRefresh() {
+  const [scrollView] = screen.container.queryAll(
+    (element) => element.props.refreshControl && !isHiddenFromAccessibility(element),
+  );
+  await act(() => scrollView.props.refreshControl.props.onRefresh());
   await flushUpdates();
 }

@@ -72,14 +72,20 @@ function* findAddresses(data: GazetteerData, lookup: Lookup): Generator<RecordAd
 
 function collectPlaces(data: GazetteerData, lookups: Lookup[]): Place[] {
   const placesById = new Map<string, Place>();
+  // A partly typed alias that does not resemble the displayed name, as "portl" for Kenitra ("Port Lyautey"), goes last.
+  const demotedIds = new Set<string>();
   for (const lookup of lookups) {
     for (const address of findAddresses(data, lookup)) {
+      if (placesById.size === MAX_RESULT_COUNT) break;
       const place = readPlace(data, address);
+      if (placesById.has(place.id)) continue;
       placesById.set(place.id, place);
-      if (placesById.size === MAX_RESULT_COUNT) return [...placesById.values()];
+      if (lookup.nameMode === 'prefix' && address.initial !== lookup.nameKey.charAt(0)) demotedIds.add(place.id);
     }
+    if (placesById.size === MAX_RESULT_COUNT) break;
   }
-  return [...placesById.values()];
+  const places = [...placesById.values()];
+  return [...places.filter(({ id }) => !demotedIds.has(id)), ...places.filter(({ id }) => demotedIds.has(id))];
 }
 
 export function searchPlaces(data: GazetteerData, text: string): Place[] {

@@ -32,8 +32,8 @@ export const screens = {
       action: 'Continue',
     },
     location: {
-      title: 'Where is your car?',
-      subtitle: 'The forecast needs a rough spot. You can change it any time.',
+      title: 'Where do you keep your car?',
+      subtitle: 'Your town is close enough. You can change it any time.',
       device: { title: 'Use my location', text: 'Approximate, and only while the app is open.' },
       search: { title: 'Search a place', text: 'Pick your town. Nothing you type is sent.' },
     },
@@ -128,7 +128,7 @@ export const screens = {
     summary: {
       dry: 'Dry for the next 48 hours',
       mostlyDry: 'Mostly dry, with a slight risk of a shower',
-      noRainForecast: 'No rain forecast, but chances are not given',
+      noRainForecast: 'No rain expected, but chances are not given',
       noRainSoFar: 'No rain as far as the forecast reaches',
       mostlyDrySoFar: 'Mostly dry as far as the forecast reaches',
       throughout: '{{Precipitation}} for the next 48 hours',

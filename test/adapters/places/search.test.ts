@@ -172,3 +172,9 @@ describe('text without a match', () => {
     expect(await gazetteer.search('paris'.padEnd(121))).toEqual([]);
   });
 });
+
+test('a partly typed alias with another initial ranks below the names that start with the text', async () => {
+  const labels = (await createGazetteerSearch().search('portl')).map(({ label }) => label);
+
+  expect(labels.indexOf('Kenitra')).toBeGreaterThan(labels.indexOf('Portlaoise'));
+});
