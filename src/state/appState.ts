@@ -12,9 +12,9 @@ export type RefreshFailure = 'offline' | 'error' | 'unconfigured';
 
 export type LocationStatus = 'idle' | 'locating' | 'denied' | 'unavailable';
 
-export type NotificationProblem = 'permission_denied' | 'scheduling_failed';
+type NotificationProblem = 'permission_denied' | 'scheduling_failed';
 
-export type Price = { status: 'loading' | 'unreachable' } | { status: 'loaded'; text: string };
+type Price = { status: 'loading' | 'unreachable' } | { status: 'loaded'; text: string };
 
 export type PurchaseStatus =
   'idle' | 'purchasing' | 'restoring' | 'pending' | 'failed' | 'store_unreachable' | 'nothing_to_restore' | 'restored';
@@ -37,6 +37,7 @@ export type AppState = Records & {
   requestedDate: string | null;
   price: Price;
   purchaseStatus: PurchaseStatus;
+  /** True once the store has answered whether the user owns the ad removal. */
   isOwnershipChecked: boolean;
   adConsent: AdConsent | null;
 };

@@ -7,18 +7,21 @@ import type { Services } from '../services/services';
 import type { AppState } from './appState';
 import { createTaskQueue, type TaskQueue } from './asyncTools';
 import { deriveAdvice } from './deriveAdvice';
-import { createDefaultRecords, type RecordName, type Records } from './records';
+import { createDefaultRecords, RECORD_NAMES, type RecordName } from './records';
 
 /** Work in progress, which no screen shows. */
 type Tasks = {
   loading: Promise<void> | null;
   refresh: { placeId: string; promise: Promise<void> } | null;
   adStart: Promise<void> | null;
+  purchaseStatusChangedAtMs: number;
   /** Incremented by each location request or place selection, to invalidate the earlier request. */
   locationRequestId: number;
   storageQueue: TaskQueue;
-  unreadRecords: Set<RecordName>;
-  unsavedChanges: { [Name in RecordName]?: Partial<Records[Name]> };
+  /** The records whose stored value is not known yet, each with the updates to apply again once it is. */
+  unreadRecords: Map<RecordName, (() => void)[]>;
+  /** Incremented by each change of the notification toggle, to invalidate the earlier permission request. */
+  notificationToggleId: number;
   notificationQueue: TaskQueue;
   /** What this process last applied to the notification scheduler; null before the first synchronisation. */
   notificationSignature: string | null;
@@ -68,10 +71,11 @@ export function createStore(services: Services): Store {
     loading: null,
     refresh: null,
     adStart: null,
+    purchaseStatusChangedAtMs: 0,
     locationRequestId: 0,
     storageQueue: createTaskQueue(),
-    unreadRecords: new Set(),
-    unsavedChanges: {},
+    unreadRecords: new Map(RECORD_NAMES.map((name) => [name, []])),
+    notificationToggleId: 0,
     notificationQueue: createTaskQueue(),
     notificationSignature: null,
   };

@@ -1,9 +1,11 @@
-import { addDays, getLocalDate, toIsoString } from '../domain/localTime';
+import { toIsoString } from '../domain/localTime';
 import { planNotification } from '../domain/notificationPlan';
 import { describeNotification } from '../i18n/describeNotification';
 import { createFormatter } from '../i18n/formatter';
 import type { NotificationRequest } from '../services/notificationScheduler';
-import { updateState, type Store } from './createStore';
+import type { AppState } from './appState';
+import { rejectAfterTimeout } from './asyncTools';
+import { getCurrentMinuteMs, updateState, type Store } from './createStore';
 import { saveRecord } from './persistence';
 
 function buildRequest({ state, i18n }: Store): NotificationRequest | null {
@@ -28,42 +30,63 @@ async function recordDelivery(store: Store): Promise<void> {
   await saveRecord(store, 'notification', { scheduled: null, announcedDate: scheduled.forDate });
 }
 
-/** The permission can be withdrawn in the phone's settings at any time. */
-async function disableWithoutPermission(store: Store): Promise<void> {
-  if (!store.state.settings.notifyEnabled || (await store.services.notifications.hasPermission())) return;
-  updateState(store, { notificationProblem: 'permission_denied' });
-  await saveRecord(store, 'settings', { notifyEnabled: false });
+/** Android's alarms are inexact, so a notification may be pending after its trigger. It stays while its day is good. */
+function isAnnouncementCurrent({ advice, settings, notification }: AppState): boolean {
+  if (!settings.notifyEnabled || notification.scheduled) return false;
+  const day = advice?.assessments.find(({ date }) => date === notification.announcedDate);
+  return day?.verdict === 'good' && !day.isToday;
 }
 
-async function applyRequest(store: Store, request: NotificationRequest | null): Promise<void> {
-  const { notifications } = store.services;
-  const { notification, settings, locale, nowMs } = store.state;
-  if (request) {
-    const notificationId = await notifications.schedule(request);
+/** The permission can be withdrawn in the phone's settings at any time. A check that fails changes nothing. */
+async function disableWithoutPermission(store: Store): Promise<void> {
+  const { services, state } = store;
+  if (!state.settings.notifyEnabled && !state.notification.wasPermissionWithdrawn) return;
+  if (await rejectAfterTimeout(services.notifications.hasPermission()).catch(() => true)) return;
+  updateState(store, { notificationProblem: 'permission_denied' });
+  if (!state.settings.notifyEnabled) return;
+  await Promise.all([
+    saveRecord(store, 'settings', { notifyEnabled: false }),
+    saveRecord(store, 'notification', { wasPermissionWithdrawn: true }),
+  ]);
+}
+
+async function cancelNotification(store: Store): Promise<void> {
+  await rejectAfterTimeout(store.services.notifications.cancel());
+  if (store.state.notification.scheduled) await saveRecord(store, 'notification', { scheduled: null });
+}
+
+/** After a failure the previous notification is cancelled, because its day or text may no longer be true. */
+async function scheduleNotification(store: Store, request: NotificationRequest): Promise<void> {
+  try {
+    const notificationId = await rejectAfterTimeout(store.services.notifications.schedule(request));
     const scheduled = { notificationId, forDate: request.forDate, triggerAt: toIsoString(request.triggerAt.getTime()) };
     await saveRecord(store, 'notification', { scheduled });
-    return;
+  } catch (error) {
+    await cancelNotification(store);
+    throw error;
   }
-  // Android's alarms are inexact, so a notification whose trigger has passed may still be pending. It is left to fire.
-  const tomorrow = addDays(getLocalDate(nowMs, locale.timeZone), 1);
-  const mayBeOverdue = settings.notifyEnabled && !notification.scheduled && notification.announcedDate === tomorrow;
-  if (!mayBeOverdue) await notifications.cancel();
-  if (notification.scheduled) await saveRecord(store, 'notification', { scheduled: null });
 }
 
 async function synchronize(store: Store): Promise<void> {
   const { services, state, tasks } = store;
-  if (tasks.unreadRecords.has('settings')) return;
-  await recordDelivery(store);
+  if (!state.isLoaded || tasks.unreadRecords.has('settings')) return;
   await disableWithoutPermission(store);
+  // The minute timer does not run while a system prompt or another app is in front.
+  updateState(store, { nowMs: getCurrentMinuteMs(services.clock) });
+  await recordDelivery(store);
 
   const isEnabled = state.settings.notifyEnabled;
   const request = buildRequest(store);
-  const signature = JSON.stringify({ isEnabled, request });
+  const shouldCancel = !request && !isAnnouncementCurrent(state);
+  const signature = JSON.stringify({ isEnabled, request, shouldCancel });
   if (signature === tasks.notificationSignature) return;
   tasks.notificationSignature = null;
-  await applyRequest(store, request);
-  await services.background.setRefreshEnabled(isEnabled);
+  try {
+    if (request) await scheduleNotification(store, request);
+    if (shouldCancel) await cancelNotification(store);
+  } finally {
+    await rejectAfterTimeout(services.background.setRefreshEnabled(isEnabled));
+  }
   tasks.notificationSignature = signature;
   if (state.notificationProblem === 'scheduling_failed') updateState(store, { notificationProblem: null });
 }

@@ -15,9 +15,10 @@ const SAME_PLACE_RADIUS_KM = 3;
 function savePlaces(store: Store, changes: Partial<Records['places']>): void {
   const previousId = getActivePlace(store.state)?.id;
   void saveRecord(store, 'places', changes);
-  if (getActivePlace(store.state)?.id === previousId) return;
-  abandonRefresh(store);
-  void refreshForecastIfDue(store);
+  if (getActivePlace(store.state)?.id !== previousId) {
+    abandonRefresh(store);
+    void refreshForecastIfDue(store);
+  }
   void syncNotification(store);
 }
 
@@ -81,9 +82,16 @@ export function selectDeviceLocation(store: Store): Promise<LocationOutcome> {
   return locateDevice(store, store.services.location.requestPermission());
 }
 
+async function clearDenialIfPermitted(store: Store): Promise<void> {
+  const isPermitted = await store.services.location.hasPermission().catch(() => false);
+  if (isPermitted && store.state.locationStatus === 'denied') updateState(store, { locationStatus: 'idle' });
+}
+
 /** Follows the phone's position while the device location is selected. Shows no prompt. */
 export async function updateDeviceLocation(store: Store): Promise<void> {
   const { settings, places, locationStatus } = store.state;
+  if (locationStatus === 'locating') return;
   const isSelected = settings.useDeviceLocation || places.device !== null;
-  if (isSelected && locationStatus !== 'locating') await locateDevice(store, store.services.location.hasPermission());
+  if (isSelected) await locateDevice(store, store.services.location.hasPermission());
+  else if (locationStatus === 'denied') await clearDenialIfPermitted(store);
 }

@@ -23,8 +23,13 @@ export type Records = {
   /** `expired` is what remains of a forecast that was deleted for its age. */
   forecastCache: { forecast: Forecast | null; expired: Pick<Forecast, 'placeId' | 'fetchedAt'> | null };
   entitlement: { adFree: boolean; purchaseToken: string | null };
-  /** `announcedDate` is the last date whose notification has been delivered. */
-  notification: { scheduled: ScheduledNotification | null; announcedDate: string | null };
+  notification: {
+    scheduled: ScheduledNotification | null;
+    /** The last date whose notification has been delivered. */
+    announcedDate: string | null;
+    /** True while the toggle is off because the permission was withdrawn, so that a later launch can explain it. */
+    wasPermissionWithdrawn: boolean;
+  };
 };
 
 export type RecordName = keyof Records;
@@ -37,7 +42,7 @@ export function createDefaultRecords(units: Units): Records {
     places: { saved: null, device: null },
     forecastCache: { forecast: null, expired: null },
     entitlement: { adFree: false, purchaseToken: null },
-    notification: { scheduled: null, announcedDate: null },
+    notification: { scheduled: null, announcedDate: null, wasPermissionWithdrawn: false },
   };
 }
 
@@ -122,6 +127,7 @@ const SCHEMA_FACTORIES: { [Name in RecordName]: (defaults: Records[Name]) => z.Z
     z.object({
       scheduled: z.object({ notificationId: z.string(), forDate: date, triggerAt: instant }).nullable().catch(null),
       announcedDate: date.nullable().catch(null),
+      wasPermissionWithdrawn: z.boolean().catch(false),
     }),
 };
 

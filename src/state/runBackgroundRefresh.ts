@@ -1,14 +1,16 @@
 import type { Store } from './createStore';
 import { refreshForecastIfDue } from './forecastRefresh';
-import { advanceClock } from './lifecycle';
-import { loadRecords, retryFailedRecords } from './persistence';
+import { advanceClock, restoreState } from './lifecycle';
+import { waitForWrites } from './persistence';
 
 /** Refreshes the stored place's forecast and the notification, without using location. Returns false on a failure. */
 export async function runBackgroundRefresh(store: Store): Promise<boolean> {
-  await loadRecords(store);
-  await retryFailedRecords(store);
+  const { state } = store;
+  await restoreState(store);
   await advanceClock(store);
-  if (!store.state.settings.notifyEnabled) return true;
-  await refreshForecastIfDue(store);
-  return store.state.refreshFailure === null;
+  const isEnabled = state.settings.notifyEnabled;
+  if (isEnabled) await refreshForecastIfDue(store);
+  // The system may suspend the process as soon as this resolves.
+  await waitForWrites(store);
+  return state.failedRecords.length === 0 && (!isEnabled || state.refreshFailure === null);
 }

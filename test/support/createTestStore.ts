@@ -1,5 +1,6 @@
 import { createStore } from '../../src/state/createStore';
 import { resumeApp } from '../../src/state/lifecycle';
+import { waitForWrites } from '../../src/state/persistence';
 
 const NO_CONSENT = { canRequestAds: false, isPrivacyOptionsRequired: false };
 
@@ -18,8 +19,9 @@ export async function launchStore(services) {
 }
 
 /** Waits for the pending refresh, notification synchronisation and storage writes. */
-export async function waitUntilIdle({ tasks }) {
+async function waitUntilIdle(store) {
+  const { tasks } = store;
   await tasks.refresh?.promise;
   await tasks.notificationQueue.enqueue(async () => undefined);
-  await tasks.storageQueue.enqueue(async () => undefined);
+  await waitForWrites(store);
 }
