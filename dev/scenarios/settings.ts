@@ -23,7 +23,7 @@ export const SETTINGS_SCENARIOS: Scenarios = {
       },
     },
     route: availabilityRoute,
-    steps: [{ press: 'Monday–Friday, Until: 18:00' }, { press: '−15 min' }],
+    steps: [{ press: 'Monday–Friday, Until: 18:00' }, { press: '−15 m' }],
     expectedText: 'That’s shorter than your 60-minute wash.',
   },
   'notification-on': {

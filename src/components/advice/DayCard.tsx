@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Assessment, WindowAssessment } from '../../domain/advice/types';
 import { useFormatter } from '../../i18n/FormatterContext';
@@ -16,32 +17,46 @@ import { DayTrack } from './DayTrack';
 import { WindowSummary } from './WindowSummary';
 import { getOutlookIcon, getReasonIcon, VERDICT_APPEARANCE } from './appearance';
 
-function Footnote({ icon, lines }: { icon: IconName; lines: (string | null)[] }) {
+function Footnote({ icon, children }: { icon: IconName; children: ReactNode }) {
   return (
-    <Row align="flex-start">
+    <Row align="flex-start" style={styles.footnote}>
       <Icon name={icon} size={18} color="textMuted" />
-      <View style={styles.grow}>
-        {lines.filter(Boolean).map((line) => (
-          <AppText key={line} variant="body" color="textMuted">
-            {line}
-          </AppText>
-        ))}
-      </View>
+      <View style={styles.grow}>{children}</View>
     </Row>
   );
 }
 
 type DayCardProps = { day: Assessment; recommended: WindowAssessment | undefined; onPress: () => void };
 
-function DayFootnote({ day, recommended }: Omit<DayCardProps, 'onPress'>) {
+function OutlookFootnote({ day }: { day: WindowAssessment }) {
   const format = useFormatter();
-  if (day.window) {
-    const outlook = `${describeOutlookLead(format, day)} · ${describeOutlookFigures(format, day.outlook)}`;
-    return <Footnote icon={getOutlookIcon(day.outlook)} lines={[outlook, describeTruncation(format, day)]} />;
-  }
+  const truncation = describeTruncation(format, day);
+  return (
+    <Footnote icon={getOutlookIcon(day.outlook)}>
+      <AppText variant="body" color="textMuted">
+        {describeOutlookLead(format, day)} ·{' '}
+        <AppText variant="notice">{describeOutlookFigures(format, day.outlook)}</AppText>
+      </AppText>
+      {truncation !== null && (
+        <AppText variant="body" color="textMuted">
+          {truncation}
+        </AppText>
+      )}
+    </Footnote>
+  );
+}
+
+function ReasonFootnote({ day, recommended }: Omit<DayCardProps, 'onPress'>) {
+  const format = useFormatter();
   const [reason] = day.reasons;
   if (!reason) return null;
-  return <Footnote icon={getReasonIcon(reason)} lines={[describeReason({ format, day, recommended }, reason).text]} />;
+  return (
+    <Footnote icon={getReasonIcon(reason)}>
+      <AppText variant="body" color="textMuted">
+        {describeReason({ format, day, recommended }, reason).text}
+      </AppText>
+    </Footnote>
+  );
 }
 
 export function DayCard({ day, recommended, onPress }: DayCardProps) {
@@ -79,7 +94,7 @@ export function DayCard({ day, recommended, onPress }: DayCardProps) {
           </AppText>
         )}
         <DayTrack day={day} />
-        <DayFootnote day={day} recommended={recommended} />
+        {day.window ? <OutlookFootnote day={day} /> : <ReasonFootnote day={day} recommended={recommended} />}
       </Card>
     </Touchable>
   );
@@ -87,6 +102,7 @@ export function DayCard({ day, recommended, onPress }: DayCardProps) {
 
 const styles = StyleSheet.create({
   card: { gap: 4 },
+  footnote: { marginTop: 3 },
   grow: { flex: 1 },
   name: { maxWidth: '100%' },
 });

@@ -50,7 +50,7 @@ export function OutlookCard({ title, day }: { title: string; day: WindowAssessme
           <SectionTitle title={title} />
           <Badge label={t(`outlook.rating.${outlook.rating}`, names)} {...getRatingAppearance(outlook)} />
         </Row>
-        <Row wrap gap={16} align="flex-start">
+        <Row wrap gap={24} align="flex-start">
           <Figure
             label={t('outlook.peakChance', names)}
             spokenValue={format.formatPercent(outlook.peakChancePct)}
@@ -86,7 +86,7 @@ export function OutlookCard({ title, day }: { title: string; day: WindowAssessme
 
 const styles = StyleSheet.create({
   card: { gap: 8 },
-  figure: { flexGrow: 1, maxWidth: '100%' },
+  figure: { minWidth: '34%', maxWidth: '100%' },
   missingValue: { paddingVertical: 3 },
   note: { flex: 1 },
 });

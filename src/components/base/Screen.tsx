@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormatter } from '../../i18n/FormatterContext';
@@ -26,6 +26,7 @@ type ScreenProps = {
 export function Screen({ children, hero, header, footer, sky, isTab = false, refresh }: ScreenProps) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const [heroHeight, setHeroHeight] = useState(0);
   const bottomInset = isTab ? 0 : insets.bottom;
   const frame = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   const refreshControl = refresh && (
@@ -38,7 +39,7 @@ export function Screen({ children, hero, header, footer, sky, isTab = false, ref
   );
   return (
     <View style={[styles.screen, frame, { backgroundColor: palette.background }]}>
-      {sky && <Sky name={sky} topInset={insets.top} />}
+      {sky && <Sky name={sky} topInset={insets.top} heroHeight={heroHeight} />}
       {header}
       <ScrollView
         refreshControl={refreshControl}
@@ -46,7 +47,7 @@ export function Screen({ children, hero, header, footer, sky, isTab = false, ref
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingBottom: LAYOUT.screenMargin + (footer ? 0 : bottomInset) }}
       >
-        {hero}
+        <View onLayout={sky && ((event) => setHeroHeight(event.nativeEvent.layout.height))}>{hero}</View>
         <View style={styles.content}>{children}</View>
       </ScrollView>
       {footer && <View style={{ paddingBottom: bottomInset }}>{footer}</View>}

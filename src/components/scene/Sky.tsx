@@ -5,7 +5,9 @@ import type { SkyName } from '../../theme/colors';
 import { useAnimatedTarget } from '../base/useAnimatedTarget';
 
 const SKY_NAMES: SkyName[] = ['good', 'workable', 'wait', 'not_today', 'night'];
-const SKY_HEIGHT = 340;
+const MINIMUM_SKY_HEIGHT = 340;
+/** How far below the hero the sky fades into the background. */
+const FADE_HEIGHT = 80;
 const GRADIENT_STOPS = [0, 0.68, 1] as const;
 
 function SkyLayer({ name, isVisible }: { name: SkyName; isVisible: boolean }) {
@@ -23,9 +25,9 @@ function SkyLayer({ name, isVisible }: { name: SkyName; isVisible: boolean }) {
 }
 
 /** The gradient behind a screen's hero. A change of `name` cross-fades. */
-export function Sky({ name, topInset }: { name: SkyName; topInset: number }) {
+export function Sky({ name, topInset, heroHeight }: { name: SkyName; topInset: number; heroHeight: number }) {
   return (
-    <View style={[styles.sky, { height: SKY_HEIGHT + topInset }]}>
+    <View style={[styles.sky, { height: topInset + Math.max(MINIMUM_SKY_HEIGHT, heroHeight + FADE_HEIGHT) }]}>
       {SKY_NAMES.map((layerName) => (
         <SkyLayer key={layerName} name={layerName} isVisible={layerName === name} />
       ))}

@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
   title: { flex: 1, paddingVertical: 10 },
   explanation: { flexGrow: 1, flexBasis: 170 },
   values: { rowGap: 8 },
-  value: { minWidth: '33%', maxWidth: '100%', paddingRight: 4 },
+  value: { minWidth: '33%', maxWidth: '100%', paddingRight: 12 },
 });

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { TIMELINE_HOUR_COUNT, type TimelineHour } from '../../domain/timeline';
 import { usePalette } from '../../theme/PaletteContext';
-import { BAND_TOP, COLUMN_WIDTH, getY, PLOT_BOTTOM, PLOT_TOP } from './geometry';
+import { BAND_TOP, BAR_WIDTH, COLUMN_WIDTH, getY, PLOT_BOTTOM, PLOT_TOP } from './geometry';
 
 const DOT_SIZE = 11;
 
@@ -32,8 +32,11 @@ export function HourMarker({ hour, index, rainScaleMm }: { hour: TimelineHour; i
     left: left + (COLUMN_WIDTH - DOT_SIZE) / 2,
     top: getY(precipMm / rainScaleMm) - DOT_SIZE / 2,
   });
+  const barTop = getY((hour.weather?.chancePct ?? 0) / 100);
+  const bar = { left: left + (COLUMN_WIDTH - BAR_WIDTH) / 2, top: barTop, height: PLOT_BOTTOM - barTop };
   return (
     <>
+      <View style={[styles.bar, bar, { backgroundColor: palette.rainChanceBar }]} />
       <View style={[styles.outline, { left, borderColor: palette.text }]} />
       {hour.weather && <View style={[styles.dot, dotColors, getDotPosition(hour.weather.values.precipMm)]} />}
     </>
@@ -43,6 +46,7 @@ export function HourMarker({ hour, index, rainScaleMm }: { hour: TimelineHour; i
 const styles = StyleSheet.create({
   targets: { position: 'absolute', top: BAND_TOP, bottom: 0, flexDirection: 'row' },
   target: { width: COLUMN_WIDTH },
+  bar: { position: 'absolute', width: BAR_WIDTH, borderRadius: 4, opacity: 0.7 },
   outline: {
     position: 'absolute',
     top: PLOT_TOP - 3,

@@ -1,5 +1,5 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
-import { AccessibilityInfo, Animated, StyleSheet, View, type ScrollViewInstance } from 'react-native';
+import { useMemo } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 import type { Timeline, TimelineHour } from '../../domain/timeline';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { describeHourForScreenReader } from '../../i18n/describeTimeline';
@@ -8,13 +8,13 @@ import { listQualityLegendItems } from '../advice/qualityLegend';
 import { Card } from '../base/Card';
 import { Legend, type LegendItem } from '../base/Legend';
 import { Row } from '../base/Row';
-import { useMeasuredWidth } from '../base/useMeasuredWidth';
 import { HourMarker, HourTargets } from './HourSelection';
 import { TimelineAxis } from './TimelineAxis';
 import { TimelineLabels } from './TimelineLabels';
 import { TimelineOverview } from './TimelineOverview';
 import { TimelinePlot } from './TimelinePlot';
-import { COLUMN_WIDTH, getRainScaleMm } from './geometry';
+import { useChartScroll } from './useChartScroll';
+import { getRainScaleMm } from './geometry';
 
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -40,25 +40,10 @@ type TimelineChartProps = {
 
 export function TimelineChart({ timeline, selectedHour, selectedIndex, onSelect }: TimelineChartProps) {
   const format = useFormatter();
-  const scrollView = useRef<ScrollViewInstance>(null);
-  const [scrollX] = useState(() => new Animated.Value(0));
-  const [viewportWidth, measureViewport] = useMeasuredWidth();
+  const { scrollViewRef, scrollX, viewportWidth, measureViewport, handleScroll, centerOn } =
+    useChartScroll(selectedIndex);
   const rainScaleMm = useMemo(() => getRainScaleMm(timeline, format.rainUnit), [timeline, format.rainUnit]);
   const legendItems = useMemo(() => listLegendItems(format, timeline), [format, timeline]);
-  const handleScroll = useMemo(
-    () => Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], { useNativeDriver: true }),
-    [scrollX],
-  );
-
-  useEffect(() => {
-    const x = Math.max(0, (selectedIndex + 0.5) * COLUMN_WIDTH - viewportWidth / 2);
-    void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) =>
-      scrollView.current?.scrollTo({ x, animated: !isReduced }),
-    );
-  }, [selectedIndex, viewportWidth]);
-
-  const seekTo = (chartX: number) =>
-    scrollView.current?.scrollTo({ x: Math.max(0, chartX - viewportWidth / 2), animated: false });
 
   return (
     <Card style={styles.card}>
@@ -76,7 +61,7 @@ export function TimelineChart({ timeline, selectedHour, selectedIndex, onSelect 
       >
         <TimelineAxis side="left" color="textMuted" formatLabel={(fraction) => format.formatPercent(fraction * 100)} />
         <Animated.ScrollView
-          ref={scrollView}
+          ref={scrollViewRef}
           horizontal
           importantForAccessibility="no-hide-descendants"
           showsHorizontalScrollIndicator={false}
@@ -86,7 +71,7 @@ export function TimelineChart({ timeline, selectedHour, selectedIndex, onSelect 
         >
           <View>
             <TimelinePlot timeline={timeline} rainScaleMm={rainScaleMm} />
-            <TimelineLabels timeline={timeline} />
+            <TimelineLabels timeline={timeline} scrollX={scrollX} />
             <HourMarker hour={selectedHour} index={selectedIndex} rainScaleMm={rainScaleMm} />
             <HourTargets onSelect={onSelect} />
           </View>
@@ -97,7 +82,7 @@ export function TimelineChart({ timeline, selectedHour, selectedIndex, onSelect 
           formatLabel={(fraction) => format.formatRain(fraction * rainScaleMm)}
         />
       </Row>
-      <TimelineOverview timeline={timeline} scrollX={scrollX} viewportWidth={viewportWidth} onSeek={seekTo} />
+      <TimelineOverview timeline={timeline} scrollX={scrollX} viewportWidth={viewportWidth} onSeek={centerOn} />
       <Legend items={legendItems} />
     </Card>
   );

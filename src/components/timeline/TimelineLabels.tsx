@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { findGaps, type Interval } from '../../domain/interval';
 import type { Timeline } from '../../domain/timeline';
 import { useFormatter } from '../../i18n/FormatterContext';
@@ -9,59 +9,57 @@ import { BAND_TOP, COLUMN_WIDTH, getHorizontalExtent, PLOT_BOTTOM } from './geom
 
 const HOUR_LABEL_STEP = 3;
 const HOUR_LABEL_WIDTH = COLUMN_WIDTH * HOUR_LABEL_STEP;
-const MINIMUM_WIDTH = { text: 3.5 * COLUMN_WIDTH, icon: COLUMN_WIDTH };
+const LABEL_WIDTH = { text: 3.5 * COLUMN_WIDTH, icon: COLUMN_WIDTH };
 
-type RangeLabelProps = {
-  interval: Interval;
-  timeline: Timeline;
-  top: number;
-  minimumWidth: number;
-  children: ReactNode;
-};
+type ChartProps = { timeline: Timeline; scrollX: Animated.Value };
 
-/** Omitted when `interval` is too narrow for it. */
-function RangeLabel({ interval, timeline, top, minimumWidth, children }: RangeLabelProps) {
-  const { x, width } = getHorizontalExtent(interval, timeline);
-  return width < minimumWidth ? null : <View style={[styles.rangeLabel, { left: x, top, width }]}>{children}</View>;
+type RangeLabelProps = ChartProps & { interval: Interval; top: number; width: number; children: ReactNode };
+
+/** Stays at the viewport's left edge while `interval` scrolls past it. Omitted when `interval` is narrower than `width`. */
+function RangeLabel({ interval, timeline, scrollX, top, width, children }: RangeLabelProps) {
+  const extent = getHorizontalExtent(interval, timeline);
+  const travel = extent.width - width;
+  if (travel < 0) return null;
+  const translateX = scrollX.interpolate({
+    inputRange: [extent.x, extent.x + travel],
+    outputRange: [0, travel],
+    extrapolate: 'clamp',
+  });
+  return (
+    <Animated.View style={[styles.rangeLabel, { left: extent.x, top, width, transform: [{ translateX }] }]}>
+      {children}
+    </Animated.View>
+  );
 }
 
-function BandLabels({ timeline }: { timeline: Timeline }) {
+function BandLabels(chart: ChartProps) {
   const { t } = useFormatter();
+  const { bands, gaps, nights } = chart.timeline;
   const top = BAND_TOP + 5;
   const textLabels = [
-    ...timeline.bands.map((band) => ({ ...band, text: t(`legend.${band.quality}`) })),
-    ...timeline.gaps.map((gap) => ({ ...gap, text: t('timeline.noForecast') })),
+    ...bands.map((band) => ({ ...band, text: t(`legend.${band.quality}`) })),
+    ...gaps.map((gap) => ({ ...gap, text: t('timeline.noForecast') })),
   ];
-  const forecastNights = timeline.nights.flatMap((night) => findGaps(night, timeline.gaps));
   return (
     <>
       {textLabels.map((label) => (
-        <RangeLabel
-          key={label.startMs}
-          interval={label}
-          timeline={timeline}
-          top={top}
-          minimumWidth={MINIMUM_WIDTH.text}
-        >
+        <RangeLabel key={label.startMs} {...chart} interval={label} top={top} width={LABEL_WIDTH.text}>
           <AppText variant="axis">{label.text}</AppText>
         </RangeLabel>
       ))}
-      {forecastNights.map((night) => (
-        <RangeLabel
-          key={night.startMs}
-          interval={night}
-          timeline={timeline}
-          top={top}
-          minimumWidth={MINIMUM_WIDTH.icon}
-        >
-          <Icon name="Moon" size={14} color="textMuted" />
-        </RangeLabel>
-      ))}
+      {nights
+        .flatMap((night) => findGaps(night, gaps))
+        .map((night) => (
+          <RangeLabel key={night.startMs} {...chart} interval={night} top={top} width={LABEL_WIDTH.icon}>
+            <Icon name="Moon" size={14} color="textMuted" />
+          </RangeLabel>
+        ))}
     </>
   );
 }
 
-export const TimelineLabels = memo(function TimelineLabels({ timeline }: { timeline: Timeline }) {
+export const TimelineLabels = memo(function TimelineLabels(chart: ChartProps) {
+  const { timeline } = chart;
   const format = useFormatter();
   const hourLabels = timeline.hours.flatMap(({ startMs }, index) => {
     const isLabelled = Number(format.getClockTime(startMs).slice(0, 2)) % HOUR_LABEL_STEP === 0;
@@ -70,9 +68,9 @@ export const TimelineLabels = memo(function TimelineLabels({ timeline }: { timel
   });
   return (
     <View style={StyleSheet.absoluteFill}>
-      <BandLabels timeline={timeline} />
+      <BandLabels {...chart} />
       {timeline.days.map((day) => (
-        <RangeLabel key={day.date} interval={day} timeline={timeline} top={4} minimumWidth={MINIMUM_WIDTH.text}>
+        <RangeLabel key={day.date} interval={day} {...chart} top={4} width={LABEL_WIDTH.text}>
           <AppText variant="axisTitle">{format.formatDayName(day.date)}</AppText>
         </RangeLabel>
       ))}

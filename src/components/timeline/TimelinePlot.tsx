@@ -7,6 +7,7 @@ import { usePalette } from '../../theme/PaletteContext';
 import { QUALITY_COLORS } from '../../theme/tones';
 import {
   BAND_TOP,
+  BAR_WIDTH,
   CHART_HEIGHT,
   CHART_WIDTH,
   COLUMN_WIDTH,
@@ -17,8 +18,9 @@ import {
   PLOT_BOTTOM,
 } from './geometry';
 
-const BAR_WIDTH = 17;
 const BAND_OPACITY = 0.4;
+/** Lower, so that this grey band is not mistaken for the night. */
+const RAIN_FOLLOWS_OPACITY = 0.14;
 const UNKNOWN_BAR_HEIGHT = 26;
 
 type PlotProps = { timeline: Timeline; rainScaleMm: number };
@@ -41,7 +43,8 @@ function Backdrop({ timeline }: Pick<PlotProps, 'timeline'>) {
           {...getFrame(band)}
           rx={6}
           fill={palette[QUALITY_COLORS[band.quality].band]}
-          opacity={BAND_OPACITY}
+          fillOpacity={band.quality === 'rain_follows' ? RAIN_FOLLOWS_OPACITY : BAND_OPACITY}
+          stroke={palette[QUALITY_COLORS[band.quality].band]}
         />
       ))}
       {timeline.gaps.map((gap) => (

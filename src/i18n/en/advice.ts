@@ -1,3 +1,4 @@
+// \u00A0 is a no-break space.
 export const advice = {
   verdict: {
     today: { good: 'Good now', workable: 'Workable', wait: 'Wait', not_today: 'Not today' },
@@ -16,7 +17,7 @@ export const advice = {
       extreme: 'Too hot for a hand wash, even in shade. Use a car wash.',
     },
     cold: {
-      milderLater: 'It’s chilly now, and milder from {{time}}.',
+      milderLater: 'It’s chilly now, and milder from\u00A0{{time}}.',
       throughout: 'Chilly, but a wash works. Use warm water.',
     },
     uncertain: {
@@ -59,8 +60,8 @@ export const advice = {
     rainPossible: '{{Precipitation}} is possible from {{time}}.',
     outlookIncomplete: 'The forecast afterwards is incomplete.',
     otherDay: {
-      good: '{{day}} looks good from {{time}}.',
-      workable: '{{day}} is workable from {{time}}.',
+      good: '{{day}} looks good from\u00A0{{time}}.',
+      workable: '{{day}} is workable from\u00A0{{time}}.',
       none: 'No day suits a wash yet.',
     },
   },
@@ -125,7 +126,7 @@ export const advice = {
       carwash: 'Dry and frost-free for the trip.',
     },
     rain: {
-      chance: '{{Precipitation}} {{period}} ({{chance}} chance)',
+      chance: '{{Precipitation}} {{period}} ({{chance}}\u00A0chance)',
       amount: '{{Precipitation}} {{period}} ({{amount}}/h)',
       passes: 'Go once it has passed.',
       undoes: 'It would undo a wash.',

@@ -28,7 +28,7 @@ function PurchaseControl() {
   const { t } = useFormatter();
   const { accent } = usePalette();
   const { price, purchaseStatus } = useAppState();
-  if (purchaseStatus === 'pending') return <Icon name="Clock" color="textMuted" />;
+
   if (purchaseStatus === 'purchasing')
     return <ActivityIndicator color={accent} aria-label={t('settings.ads.purchasing')} />;
   switch (price.status) {

@@ -29,7 +29,7 @@ function PlaceButton() {
       accessibilityHint={format.t('today.changePlaceHint')}
       hitSlop={HIT_SLOP}
       onPress={() => navigation.navigate('PlaceSearch')}
-      style={[styles.control, styles.place]}
+      style={styles.control}
     >
       <Icon name={places.device ? 'Locate' : 'MapPin'} size={18} strokeWidth={2.25} />
       <AppText variant="heading">{name}</AppText>
@@ -69,7 +69,9 @@ export function TodayToolbar() {
   return (
     <View style={styles.toolbar}>
       <Row wrap justify="space-between">
-        <PlaceButton />
+        <View style={styles.place}>
+          <PlaceButton />
+        </View>
         <ModeSwitch />
       </Row>
       <View style={styles.status}>
@@ -82,7 +84,7 @@ export function TodayToolbar() {
 const styles = StyleSheet.create({
   toolbar: { paddingHorizontal: LAYOUT.textMargin, paddingTop: 4 },
   control: { minHeight: 36, flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
-  place: { flexShrink: 1 },
+  place: { flexGrow: 1, flexShrink: 1, flexBasis: 150, alignItems: 'flex-start' },
   mode: { borderRadius: 22, paddingHorizontal: 12, paddingVertical: 4 },
   status: { minHeight: 18 },
 });
