@@ -6,7 +6,7 @@ import type { AdviceSettings } from '../settings';
 import { listBands } from './bands';
 import { getQuality, type Candidate } from './candidates';
 import { buildDay, type Day } from './day';
-import { getMaximum, getOverlappingHours, rateHour } from './hours';
+import { getMaximum, getOverlappingHours, rateForecast } from './hours';
 import { buildOutlook } from './outlook';
 import { findLatestStartMs, planDay, type AdviceContext, type DayPlan } from './planDay';
 import { listReasons } from './reasons';
@@ -75,9 +75,7 @@ function assessDay(plan: DayPlan, laterPlans: DayPlan[], context: AdviceContext)
 
 /** Returns the assessments of today, tomorrow and the day after, by the dates of the place's zone. */
 export function assessDays({ forecast, place, settings, now }: AdviceInput): Assessment[] {
-  const hours = forecast.hours.map((hour) => rateHour(hour, settings.washMode));
-  const horizonEndMs = Date.parse(forecast.horizonEnd);
-  const context = { forecast: { hours, horizonEndMs }, settings, nowMs: now.getTime() };
+  const context = { forecast: rateForecast(forecast, settings.washMode), settings, nowMs: now.getTime() };
   const today = getLocalDate(context.nowMs, place.tz);
 
   const plans = DAY_OFFSETS.map((dayOffset) => {

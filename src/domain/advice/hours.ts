@@ -1,5 +1,5 @@
-import type { HourPoint } from '../forecast';
-import type { Interval } from '../interval';
+import type { Forecast, HourPoint } from '../forecast';
+import { mergeIntervals, type Interval } from '../interval';
 import { HOUR_MS } from '../localTime';
 import type { WashMode } from '../settings';
 import { THRESHOLDS } from './thresholds';
@@ -17,19 +17,22 @@ export type RatedHour = Interval & {
   penalties: Penalty[];
 };
 
+export type RatedForecast = {
+  hours: RatedHour[];
+  /** The runs of `hours` without a gap. */
+  coverage: Interval[];
+  horizonEndMs: number;
+};
+
 /** Returns the largest value that is not null, or null if there is none. */
 export function getMaximum(values: readonly (number | null)[]): number | null {
-  let maximum: number | null = null;
-  for (const value of values) {
-    if (value !== null && (maximum === null || value > maximum)) maximum = value;
-  }
-  return maximum;
+  const givenValues = values.filter((value) => value !== null);
+  return givenValues.length > 0 ? Math.max(...givenValues) : null;
 }
 
 /** Rounds to 0.01 mm, so that floating-point error cannot move the sum across a threshold. */
 export function sumPrecipitationMm(hours: readonly RatedHour[]): number {
-  let totalMm = 0;
-  for (const hour of hours) totalMm += hour.values.precipMm;
+  const totalMm = hours.reduce((sumMm, hour) => sumMm + hour.values.precipMm, 0);
   return Math.round(totalMm * 100) / 100;
 }
 
@@ -39,7 +42,7 @@ function hasHeatPenalty({ tempC, cloudPct, uv }: HourPoint): boolean {
   return tempC >= heat.extremeTempC || (tempC >= heat.tempC && hasStrongSun);
 }
 
-export function rateHour(values: HourPoint, washMode: WashMode): RatedHour {
+function rateHour(values: HourPoint, washMode: WashMode): RatedHour {
   const startMs = Date.parse(values.time);
   const chancePct = getMaximum([values.rainChancePct, values.snowChancePct]);
   const isSnow = (values.snowChancePct ?? 0) > (values.rainChancePct ?? 0);
@@ -56,6 +59,15 @@ export function rateHour(values: HourPoint, washMode: WashMode): RatedHour {
     if (values.tempC < THRESHOLDS.coldBelowC) penalties.push('cold');
   }
   return { startMs, endMs: startMs + HOUR_MS, values, chancePct, isSnow, peakWindKph, blockers, penalties };
+}
+
+export function rateForecast(forecast: Forecast, washMode: WashMode): RatedForecast {
+  const hours = forecast.hours.map((hour) => rateHour(hour, washMode));
+  return { hours, coverage: mergeIntervals(hours), horizonEndMs: Date.parse(forecast.horizonEnd) };
+}
+
+export function coversInterval({ coverage }: RatedForecast, { startMs, endMs }: Interval): boolean {
+  return coverage.some((run) => run.startMs <= startMs && endMs <= run.endMs);
 }
 
 /** Returns the index of the first hour that starts at or after `instantMs`, by binary search. */

@@ -1,12 +1,18 @@
-import { clipInterval, findGaps, toTimeRange, type Interval } from '../interval';
+import { clipInterval, toTimeRange, type Interval } from '../interval';
 import { HOUR_MS, toIsoString } from '../localTime';
-import { getMaximum, getOverlappingHours, isPeakSnow, sumPrecipitationMm, type RatedHour } from './hours';
+import {
+  coversInterval,
+  getMaximum,
+  getOverlappingHours,
+  isPeakSnow,
+  sumPrecipitationMm,
+  type RatedForecast,
+  type RatedHour,
+} from './hours';
 import { THRESHOLDS } from './thresholds';
 import type { Outlook, OutlookCause, OutlookRating } from './types';
 
 const LIMITS = THRESHOLDS.outlook;
-
-export type RatedForecast = { hours: RatedHour[]; horizonEndMs: number };
 
 function measureOutlook(forecast: RatedForecast, windowEndMs: number) {
   const span = { startMs: windowEndMs, endMs: windowEndMs + LIMITS.spanHours * HOUR_MS };
@@ -18,6 +24,7 @@ function measureOutlook(forecast: RatedForecast, windowEndMs: number) {
     peakChancePct: getMaximum(chances),
     totalMm: sumPrecipitationMm(hours),
     truncated: forecast.horizonEndMs < span.endMs,
+    isCovered: coversInterval(forecast, span),
     isChanceMissing: chances.includes(null),
   };
 }
@@ -30,7 +37,7 @@ function findCause(outlook: ReturnType<typeof measureOutlook>): OutlookCause | n
   if (reachesLimit(LIMITS.rainLikelyChancePct, LIMITS.rainLikelyMm)) return 'rain_likely';
   if (reachesLimit(LIMITS.dryBelowChancePct, LIMITS.dryBelowMm)) return 'rain_possible';
   if (outlook.truncated) return 'truncated';
-  if (findGaps(outlook.span, outlook.hours).length > 0) return 'gap';
+  if (!outlook.isCovered) return 'gap';
   return outlook.isChanceMissing ? 'chance_missing' : null;
 }
 

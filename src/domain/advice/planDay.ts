@@ -1,8 +1,7 @@
 import type { AdviceSettings } from '../settings';
 import { listCandidates, listSlots, roundUpToStartStep, START_STEP_MS, type Candidate, type Slot } from './candidates';
 import type { Day } from './day';
-import { findHourAt } from './hours';
-import type { RatedForecast } from './outlook';
+import { findHourAt, type RatedForecast } from './hours';
 import type { OutlookRating } from './types';
 
 export type AdviceContext = { forecast: RatedForecast; settings: AdviceSettings; nowMs: number };
@@ -37,7 +36,7 @@ function findCurrent([earliest]: Candidate[], { forecast, nowMs }: AdviceContext
 
 export function planDay(day: Day, isToday: boolean, context: AdviceContext): DayPlan {
   const { forecast, settings, nowMs } = context;
-  const slots = listSlots(day, forecast.hours, settings.durationMin, nowMs);
+  const slots = listSlots(day, forecast, settings.durationMin, nowMs);
   const candidates = listCandidates(slots, forecast);
   const selected = isToday && settings.strategy === 'soonest' ? candidates[0] : selectBest(candidates, day);
   const current = isToday ? findCurrent(candidates, context) : undefined;
