@@ -22,6 +22,7 @@ export default function createAppConfig(): ExpoConfig {
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
     updates: { enabled: false },
+    experiments: { reactCompiler: true },
     ios: {
       bundleIdentifier: bundleId,
       icon: { light: './assets/icon.png', dark: './assets/icon-dark.png', tinted: './assets/icon-tinted.png' },

@@ -2,33 +2,19 @@ import type { InitialState } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, type ReactNode } from 'react';
-import { I18nextProvider, useTranslation } from 'react-i18next';
+import { useEffect, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
-import { FormatterContext } from './i18n/FormatterContext';
-import { createFormatter } from './i18n/formatter';
 import { RootNavigator } from './navigation/RootNavigator';
+import { StateProvider } from './state/StateProvider';
 import { StoreContext, useAppState } from './state/StoreContext';
-import { getActivePlace } from './state/appState';
 import type { Store } from './state/createStore';
 import { useAppLifecycle } from './state/useAppLifecycle';
 import { PaletteContext } from './theme/PaletteContext';
 import { DARK_PALETTE, LIGHT_PALETTE } from './theme/colors';
 import { FONT_ASSETS } from './theme/fonts';
-
-function FormatterProvider({ children }: { children: ReactNode }) {
-  const { t } = useTranslation();
-  const { settings, locale, places, nowMs } = useAppState();
-  const { tempUnit, rainUnit, windUnit } = settings;
-  const timeZone = getActivePlace({ places })?.tz ?? locale.timeZone;
-  const formatter = useMemo(
-    () => createFormatter({ t, units: { tempUnit, rainUnit, windUnit }, locale, timeZone, nowMs }),
-    [t, tempUnit, rainUnit, windUnit, locale, timeZone, nowMs],
-  );
-  return <FormatterContext value={formatter}>{children}</FormatterContext>;
-}
 
 /** Keeps the splash screen until the stored records and the fonts are loaded, so that the first frame has the advice. */
 function LoadingGate({ children }: { children: ReactNode }) {
@@ -52,13 +38,13 @@ export function App({ store, initialNavigationState }: AppProps) {
         <PaletteContext value={palette}>
           <SafeAreaProvider>
             <StatusBar style="auto" />
-            <LoadingGate>
-              <FormatterProvider>
+            <StateProvider>
+              <LoadingGate>
                 <ErrorBoundary>
                   <RootNavigator initialState={initialNavigationState} />
                 </ErrorBoundary>
-              </FormatterProvider>
-            </LoadingGate>
+              </LoadingGate>
+            </StateProvider>
           </SafeAreaProvider>
         </PaletteContext>
       </I18nextProvider>

@@ -1,20 +1,25 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/base/AppText';
 import { Icon } from '../components/base/Icon';
 import type { IconName } from '../components/base/icons';
-import { useFormatter } from '../i18n/FormatterContext';
 import { DayDetailScreen } from '../screens/dayDetail/DayDetailScreen';
 import { DaysScreen } from '../screens/days/DaysScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TimelineScreen } from '../screens/timeline/TimelineScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
+import { DeferredWhileHidden } from '../state/StateProvider';
 import { usePalette } from '../theme/PaletteContext';
 import type { DaysStackParams, TabParams } from './routes';
 
 const TAB_BAR_HEIGHT = 60;
+/** The other tabs mount this long after the first, so that opening one does not wait for its first render. */
+const PRELOAD_DELAY_MS = 1000;
 const TAB_ICONS: Record<keyof TabParams, IconName> = {
   Today: 'CarFront',
   Days: 'CalendarDays',
@@ -34,6 +39,10 @@ function DaysNavigator() {
   );
 }
 
+function TabContent({ children }: { children: ReactNode }) {
+  return <DeferredWhileHidden isVisible={useIsFocused()}>{children}</DeferredWhileHidden>;
+}
+
 function TabIcon({ name, isFocused }: { name: IconName; isFocused: boolean }) {
   const palette = usePalette();
   return (
@@ -44,12 +53,20 @@ function TabIcon({ name, isFocused }: { name: IconName; isFocused: boolean }) {
 }
 
 export function TabNavigator() {
-  const { t } = useFormatter();
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const [isLazy, setIsLazy] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsLazy(false), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Tabs.Navigator
+      screenLayout={({ children }) => <TabContent>{children}</TabContent>}
       screenOptions={({ route }) => ({
         headerShown: false,
+        lazy: isLazy,
         popToTopOnBlur: true,
         title: t(`tabs.${route.name}`),
         tabBarAccessibilityLabel: t(`tabs.${route.name}`),

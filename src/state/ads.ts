@@ -7,12 +7,16 @@ export function areAdsEnabled(state: AppState): boolean {
   return isEntitlementKnown && !state.entitlement.adFree && isFirstRunComplete(state);
 }
 
-/** Starts the consent and ad SDKs once. After a failure there is no banner, and the next call tries again. */
+/** Starts the consent and ad SDKs once. After a failure, or without consent, there is no banner, and the next call tries again. */
 export async function startAds(store: Store): Promise<void> {
   const { services, state, tasks } = store;
   if (!areAdsEnabled(state)) return;
   tasks.adStart ??= services.ads.start().then(
-    (adConsent) => updateState(store, { adConsent }),
+    (adConsent) => {
+      // An offline start also ends without consent.
+      if (!adConsent.canRequestAds) tasks.adStart = null;
+      updateState(store, { adConsent });
+    },
     () => {
       tasks.adStart = null;
     },

@@ -62,16 +62,20 @@ export async function buyAdRemoval(store: Store): Promise<void> {
   await store.services.purchases.requestPurchase();
 }
 
-export async function restoreAdRemoval(store: Store): Promise<void> {
+async function restoreEntitlement(store: Store, statusWithoutPurchase: PurchaseStatus): Promise<void> {
   if (store.state.purchaseStatus === 'restoring') return;
   setPurchaseStatus(store, 'restoring');
   try {
     const purchase = await store.services.purchases.restorePurchase();
     if (purchase) await grantEntitlement(store, purchase);
-    setPurchaseStatus(store, purchase ? 'restored' : 'nothing_to_restore');
+    setPurchaseStatus(store, purchase ? 'restored' : statusWithoutPurchase);
   } catch {
     setPurchaseStatus(store, 'store_unreachable');
   }
+}
+
+export function restoreAdRemoval(store: Store): Promise<void> {
+  return restoreEntitlement(store, 'nothing_to_restore');
 }
 
 export async function handlePurchaseEvent(store: Store, event: PurchaseEvent): Promise<void> {
@@ -80,7 +84,8 @@ export async function handlePurchaseEvent(store: Store, event: PurchaseEvent): P
       setPurchaseStatus(store, 'idle');
       return grantEntitlement(store, event.purchase);
     case 'already_owned':
-      return restoreAdRemoval(store);
+      // Google Play also reports a product whose payment is still pending as owned.
+      return restoreEntitlement(store, 'pending');
     case 'cancelled':
       return setPurchaseStatus(store, 'idle');
     case 'pending':

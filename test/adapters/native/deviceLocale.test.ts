@@ -40,3 +40,7 @@ test("the time zone is the phone's", () => {
 test.each(['America/Not_In_Zone_Data', null])('time zone %s is replaced by a known zone', (timeZone) => {
   expect(isKnownTimeZone(getPreferences({}, { timeZone }).timeZone)).toBe(true);
 });
+
+test('the region decides the units and the clock that the locale does not report', () => {
+  expect(getPreferences({ regionCode: 'US' })).toMatchObject({ rainUnit: 'in', windUnit: 'mph', uses24HourClock: false });
+});
