@@ -46,5 +46,7 @@ const logicProject = {
 
 module.exports = {
   projects: [logicProject, createPlatformProject(iosPreset), createPlatformProject(androidPreset)],
-  testTimeout: 30_000,
+  // With an empty cache, a file's first test includes the transformation of the modules that React Native loads lazily.
+  testTimeout: 60_000,
+  maxWorkers: '100%',
 };

@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../src/App';
+import { ScenarioMenu } from './ScenarioMenu';
 import { launchScenario, SAMPLE_SCENARIO, type Launch } from './launchScenario';
 import { resetSampleStorage } from './sampleServices';
-import { ScenarioMenu } from './ScenarioMenu';
 
 /** `?scenario=NAME` selects the first scenario, and `?menu=hidden` removes the menu for screenshots. */
 export function DevRoot() {

@@ -14,7 +14,7 @@ function failWithServerErrors(services: FakeAppServices): void {
 function breakBannerBriefly({ ads }: FakeAppServices): void {
   const { Banner } = ads;
   let isBroken = true;
-  ads.Banner = (props) => {
+  ads.Banner = function BrokenBanner(props) {
     if (!isBroken) return createElement(Banner, props);
     setTimeout(() => (isBroken = false), 500);
     throw new Error('The scenario breaks the banner');

@@ -1,3 +1,4 @@
+import { THRESHOLDS } from './advice/thresholds';
 import { getMinuteOfDay } from './localTime';
 
 export const WASH_MODES = ['home', 'carwash'] as const;
@@ -59,10 +60,14 @@ export function getAdviceSettings(settings: Settings): AdviceSettings {
   };
 }
 
-export type TimeRangeError = 'reversed' | 'shorter_than_wash';
+export type TimeRangeError = 'reversed' | 'shorter_than_wash' | 'no_quarter_hour';
 
 export function validateTimeRange(range: LocalTimeRange, durationMin: number): TimeRangeError | null {
-  const lengthMin = getMinuteOfDay(range.end) - getMinuteOfDay(range.start);
-  if (lengthMin <= 0) return 'reversed';
-  return lengthMin < durationMin ? 'shorter_than_wash' : null;
+  const startMin = getMinuteOfDay(range.start);
+  const endMin = getMinuteOfDay(range.end);
+  if (endMin <= startMin) return 'reversed';
+  if (endMin - startMin < durationMin) return 'shorter_than_wash';
+  const { startStepMin } = THRESHOLDS.window;
+  const firstStartMin = Math.ceil(startMin / startStepMin) * startStepMin;
+  return endMin - firstStartMin < durationMin ? 'no_quarter_hour' : null;
 }

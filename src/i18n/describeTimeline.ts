@@ -2,7 +2,7 @@ import { isPeakSnow, sumPrecipitationMm, type RatedHour } from '../domain/advice
 import { THRESHOLDS } from '../domain/advice/thresholds';
 import { toTimeRange, type Interval } from '../domain/interval';
 import type { Timeline, TimelineHour } from '../domain/timeline';
-import type { Formatter } from './formatter';
+import { joinSentences, type Formatter } from './formatter';
 
 function hasShowerRisk(hours: RatedHour[]): boolean {
   const { dryBelowChancePct, dryBelowMm } = THRESHOLDS.outlook;
@@ -55,8 +55,9 @@ export function describeTimeline(format: Formatter, timeline: Timeline): string 
 }
 
 /** Whether a wash fits in `hour`, and why. */
-export function describeHourStatus(format: Formatter, { status, weather }: TimelineHour) {
-  const key = status === 'workable' ? (weather?.penalties[0] ?? status) : status;
+export function describeHourStatus(format: Formatter, { status, weather, hasPenaltyOnly }: TimelineHour) {
+  const workableCause = weather?.penalties[0] ?? (hasPenaltyOnly ? 'adjacent_penalty' : 'workable');
+  const key = status === 'workable' ? workableCause : status;
   return {
     label: format.t(`timeline.status.${key}.label`, format.getPrecipitationNames(weather?.isSnow ?? false)),
     text: format.t(`timeline.status.${key}.text`),
@@ -82,5 +83,9 @@ export function describeHourValues(format: Formatter, weather: RatedHour): { lab
 export function describeHourForScreenReader(format: Formatter, hour: TimelineHour): string {
   const values = hour.weather ? describeHourValues(format, hour.weather) : [];
   const valueTexts = values.map((value) => format.t('common.labelled', value));
-  return `${format.formatDayAndTime(hour.startMs)}. ${describeHourStatus(format, hour).text} ${valueTexts.join(', ')}`;
+  return joinSentences(
+    `${format.formatDayAndTime(hour.startMs)}.`,
+    describeHourStatus(format, hour).text,
+    valueTexts.join(', '),
+  );
 }

@@ -34,7 +34,11 @@ function describeRainFix(context: ReasonContext, reason: ReasonOf<'rain'>): stri
     return describeRainAfterwardsFix(context);
   }
   if (isDayRuledOut(context)) return format.t('reason.rain.otherDay');
-  if (findAvoidance(context, reason)?.direction === 'wait') return format.t('reason.rain.passes');
+  const avoidance = findAvoidance(context, reason);
+  if (avoidance?.direction === 'wait') return format.t('reason.rain.passes');
+  if (avoidance && day.outlook.rating === 'dry') {
+    return joinSentences(describeAvoidance(context, avoidance), format.t('reason.rain.light'));
+  }
   return joinSentences(format.t('reason.rain.spots'), format.t('reason.rain.cover'));
 }
 

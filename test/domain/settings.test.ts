@@ -25,6 +25,8 @@ test('the free hours apply once they are enabled', () => {
 test.each([
   ['16:00', '17:00', null],
   ['16:00', '16:59', 'shorter_than_wash'],
+  ['16:10', '17:10', 'no_quarter_hour'],
+  ['16:10', '17:15', null],
   ['16:00', '16:00', 'reversed'],
   ['22:00', '06:00', 'reversed'],
 ])('for a 60-minute wash, the range %s to %s has the error %s', (start, end, expectedError) => {

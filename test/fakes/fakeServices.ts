@@ -106,5 +106,3 @@ export function createFakeServices(options: FakeServicesOptions = {}) {
     },
   };
 }
-
-export type FakeServices = ReturnType<typeof createFakeServices>;

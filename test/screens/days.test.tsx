@@ -79,3 +79,9 @@ describe.each([
     expect(screen.getByText('Last checked 09:05')).toBeVisible();
   });
 });
+
+test('only the track of a day without a forecast is dashed', async () => {
+  await renderApp(createFakeAppServices({ weather: { hourCount: 48 } }), buildTabRoute('Days'));
+
+  expect(screen.getAllByTestId('forecast-gap')).toHaveLength(1);
+});

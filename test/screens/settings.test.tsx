@@ -4,7 +4,7 @@ import { buildStackRoute, buildTabRoute } from '../../dev/scenarios/scenario';
 import { createFakeAppServices } from '../fakes/fakeAppServices';
 import { US_LOCALE } from '../fakes/fakeServices';
 import { parseLocalTime } from '../fixtures/buildForecast';
-import { pressControl, renderApp, restartApp, returnToForeground } from '../support/renderApp';
+import { advanceTime, pressControl, renderApp, restartApp, returnToForeground } from '../support/renderApp';
 
 async function renderSettings(options?) {
   const services = createFakeAppServices(options);
@@ -147,4 +147,14 @@ test('Retry loads the price once the store is reachable', async () => {
   await pressControl('Retry');
 
   expect(screen.getByRole('button', { name: 'Remove ads for $1.99' })).toBeVisible();
+});
+
+test('a change reaches a tab that was mounted in the background', async () => {
+  await renderSettings();
+  await advanceTime(1000);
+
+  await pressControl('Car wash');
+  await pressControl('Days');
+
+  expect(screen.getByText('Portland · Car wash, 20 min')).toBeVisible();
 });

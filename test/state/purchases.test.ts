@@ -68,6 +68,12 @@ describe('a purchase', () => {
     expect(store.state).toMatchObject({ purchaseStatus: 'restored', entitlement: AD_FREE });
   });
 
+  test('that is reported as owned but not yet paid is pending', async () => {
+    const { store } = await buyWithOutcome('already_owned');
+
+    expect(store.state.purchaseStatus).toBe('pending');
+  });
+
   test('opens one payment sheet on a double tap', async () => {
     const { purchases, store } = await openWithPurchases({ outcome: 'no_answer' });
     const requestPurchase = jest.spyOn(purchases, 'requestPurchase');

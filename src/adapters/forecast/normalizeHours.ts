@@ -18,7 +18,7 @@ const PLAUSIBLE_RANGES: [field: keyof HourValues, minimum: number, maximum: numb
 const EARLIEST_INSTANT_MS = Date.UTC(2000, 0);
 const LATEST_INSTANT_MS = Date.UTC(2200, 0);
 /** Bounds the dates for which sun times are calculated. WeatherAPI's longest forecast has 14 days. */
-const MAX_SPAN_MS = 366 * DAY_MS;
+const MAX_SPAN_MS = 360 * DAY_MS;
 
 export function isPlausibleInstant(instantMs: number): boolean {
   return instantMs >= EARLIEST_INSTANT_MS && instantMs < LATEST_INSTANT_MS;

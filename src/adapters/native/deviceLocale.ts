@@ -16,7 +16,7 @@ export function getDeviceTimeZone(): string {
 
 function getPreferences(): LocalePreferences {
   const [{ measurementSystem: reportedSystem, temperatureUnit, regionCode }] = getLocales();
- const measurementSystem = reportedSystem ?? MEASUREMENT_SYSTEM_BY_REGION[regionCode ?? ''];
+  const measurementSystem = reportedSystem ?? MEASUREMENT_SYSTEM_BY_REGION[regionCode ?? ''];
   const [{ uses24hourClock }] = getCalendars();
   return {
     tempUnit: temperatureUnit === 'fahrenheit' ? 'F' : 'C',

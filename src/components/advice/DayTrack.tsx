@@ -1,12 +1,20 @@
 import { Animated, StyleSheet, View } from 'react-native';
 import type { Assessment, WindowAssessment } from '../../domain/advice/types';
-import { containsInstant, toInterval, type Interval, type TimeRange } from '../../domain/interval';
+import {
+  containsInstant,
+  findGaps,
+  toInterval,
+  toTimeRange,
+  type Interval,
+  type TimeRange,
+} from '../../domain/interval';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { usePalette } from '../../theme/PaletteContext';
 import type { ColorName } from '../../theme/colors';
 import { QUALITY_COLORS } from '../../theme/tones';
 import { useAnimatedTarget } from '../base/useAnimatedTarget';
 import { DayTrackLabels } from './DayTrackLabels';
+import { GapDashes } from './GapDashes';
 import { getFraction, getSpanStyle, toPercent } from './timeScale';
 
 const TRACK_HEIGHT = 24;
@@ -35,6 +43,7 @@ export function DayTrack({ day }: { day: Assessment }) {
   const { daylight } = day;
   if (!daylight) return null;
   const bounds = toInterval(daylight);
+  const gaps = day.forecastGaps.map(toInterval);
   const hasSunTimes = daylight.hasSunrise && daylight.hasSunset;
   const label = hasSunTimes
     ? format.t('window.track', { range: format.formatRange(daylight) })
@@ -43,7 +52,11 @@ export function DayTrack({ day }: { day: Assessment }) {
   return (
     <View accessible role="img" aria-label={label} style={styles.container}>
       <View style={styles.track}>
-        <View style={[styles.bar, { backgroundColor: palette.trackBackground }]}>
+        <View style={styles.bar}>
+          {findGaps(bounds, gaps).map((interval) => (
+            <Segment key={interval.startMs} range={toTimeRange(interval)} bounds={bounds} color="trackBackground" />
+          ))}
+          <GapDashes gaps={gaps} bounds={bounds} height={BAR_HEIGHT} />
           {day.rainPeriods.map((period) => (
             <Segment key={period.start} range={period} bounds={bounds} color="rainChanceBar" />
           ))}
@@ -69,7 +82,7 @@ export function DayTrack({ day }: { day: Assessment }) {
 const styles = StyleSheet.create({
   container: { gap: 3 },
   track: { height: TRACK_HEIGHT, justifyContent: 'center' },
-  bar: { height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2 },
+  bar: { height: BAR_HEIGHT },
   segment: { height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2 },
   pill: { top: 3, height: 18, minWidth: 10, borderRadius: 7 },
   nowLine: { position: 'absolute', top: 0, width: 2, marginLeft: -2, height: TRACK_HEIGHT, borderRadius: 1 },

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
 import { THRESHOLDS } from '../../domain/advice/thresholds';
 import type { OutlookHour, WindowAssessment } from '../../domain/advice/types';
 import { findGaps, mergeIntervals, toInterval } from '../../domain/interval';
@@ -8,7 +7,8 @@ import { useFormatter } from '../../i18n/FormatterContext';
 import { usePalette } from '../../theme/PaletteContext';
 import { AppText } from '../base/AppText';
 import { Row } from '../base/Row';
-import { getFraction, getSpanStyle, toPercent } from './timeScale';
+import { GapDashes } from './GapDashes';
+import { getSpanStyle } from './timeScale';
 
 /** The height of a 100% chance. */
 const BAR_HEIGHT = 28;
@@ -37,20 +37,7 @@ export function OutlookChart({ day: { window, outlook, isToday } }: { day: Windo
   return (
     <View accessible role="img" aria-label={label} style={styles.container}>
       <View style={{ height: wetHours.length > 0 ? BAR_HEIGHT : LINE_HEIGHT }}>
-        <Svg width="100%" height={LINE_HEIGHT} style={styles.dashes}>
-          {findGaps(bounds, coveredIntervals).map((gap) => (
-            <Line
-              key={gap.startMs}
-              x1={toPercent(getFraction(gap.endMs, bounds))}
-              x2={toPercent(getFraction(gap.startMs, bounds))}
-              y1={LINE_HEIGHT / 2}
-              y2={LINE_HEIGHT / 2}
-              stroke={palette.rainFollowsBand}
-              strokeWidth={2}
-              strokeDasharray="5 5"
-            />
-          ))}
-        </Svg>
+        <GapDashes gaps={findGaps(bounds, coveredIntervals)} bounds={bounds} height={LINE_HEIGHT} />
         {coveredIntervals.map((interval) => (
           <View
             key={interval.startMs}
@@ -80,7 +67,6 @@ export function OutlookChart({ day: { window, outlook, isToday } }: { day: Windo
 
 const styles = StyleSheet.create({
   container: { gap: 4 },
-  dashes: { position: 'absolute', bottom: 0 },
   line: { bottom: 0, height: LINE_HEIGHT, borderRadius: LINE_HEIGHT / 2 },
   column: { bottom: 0 },
   bar: { marginHorizontal: 1.25, borderRadius: 3 },

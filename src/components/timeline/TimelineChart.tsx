@@ -13,8 +13,8 @@ import { TimelineAxis } from './TimelineAxis';
 import { TimelineLabels } from './TimelineLabels';
 import { TimelineOverview } from './TimelineOverview';
 import { TimelinePlot } from './TimelinePlot';
-import { useChartScroll } from './useChartScroll';
 import { getRainScaleMm } from './geometry';
+import { useChartScroll } from './useChartScroll';
 
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 

@@ -1,11 +1,11 @@
 import type { Forecast } from '../forecast';
-import { clipInterval, mergeIntervals, toTimeRange, type TimeRange } from '../interval';
+import { clipInterval, findGaps, mergeIntervals, toTimeRange, type TimeRange } from '../interval';
 import { addDays, getLocalDate, toIsoString } from '../localTime';
 import type { Place } from '../place';
 import type { AdviceSettings } from '../settings';
 import { listBands } from './bands';
 import { getQuality, type Candidate } from './candidates';
-import { buildDay, type Day } from './day';
+import { buildDay, getRemainingDaylight, type Day } from './day';
 import { getMaximum, getOverlappingHours, rateForecast } from './hours';
 import { buildOutlook } from './outlook';
 import { findLatestStartMs, planDay, type AdviceContext, type DayPlan } from './planDay';
@@ -28,6 +28,11 @@ function listRainPeriods(day: Day, { forecast }: AdviceContext): TimeRange[] {
   const bounds = day.daylight ?? day;
   const wetHours = getOverlappingHours(forecast.hours, bounds).filter((hour) => hour.blockers.includes('rain'));
   return mergeIntervals(wetHours).map((run) => toTimeRange(clipInterval(run, bounds)));
+}
+
+function listForecastGaps(day: Day, { forecast, nowMs }: AdviceContext): TimeRange[] {
+  const remainingDaylight = getRemainingDaylight(day, nowMs);
+  return remainingDaylight ? findGaps(remainingDaylight, forecast.coverage).map(toTimeRange) : [];
 }
 
 function describeConditions(window: Candidate): WindowConditions {
@@ -59,6 +64,7 @@ function assessDay(plan: DayPlan, laterPlans: DayPlan[], context: AdviceContext)
     daylight: describeDaylight(day),
     bands: listBands(candidates),
     rainPeriods: listRainPeriods(day, context),
+    forecastGaps: listForecastGaps(day, context),
   };
   if (!selected || !outlook) {
     return { ...advice, window: null, latestStart: null, outlook: null, conditions: null, tips: [] };

@@ -37,3 +37,8 @@ export function buildDay(date: string, place: Place, sunTimes: SunTimes[], avail
     availability: availability && getAvailabilityInterval(date, place.tz, availability),
   };
 }
+
+export function getRemainingDaylight({ daylight }: Day, nowMs: number): Interval | null {
+  if (!daylight || nowMs >= daylight.endMs) return null;
+  return { startMs: Math.max(nowMs, daylight.startMs), endMs: daylight.endMs };
+}

@@ -104,6 +104,8 @@ type DayAdvice = {
   daylight: Daylight | null;
   bands: Band[];
   rainPeriods: TimeRange[];
+  /** The parts of the remaining daylight without forecast hours. */
+  forecastGaps: TimeRange[];
 };
 
 export type WindowAssessment = DayAdvice & WithWindow;

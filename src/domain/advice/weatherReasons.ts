@@ -1,5 +1,6 @@
 import { clipInterval, mergeIntervals, toTimeRange, type Interval } from '../interval';
 import { toIsoString } from '../localTime';
+import { getRemainingDaylight } from './day';
 import { getMaximum, getOverlappingHours, isPeakSnow, type RatedHour } from './hours';
 import type { AdviceContext, DayPlan } from './planDay';
 import { THRESHOLDS } from './thresholds';
@@ -70,9 +71,8 @@ function buildReason(factor: WeatherFactor, hours: RatedHour[], periods: Period[
 
 /** One reason for each blocker and penalty that touches the day's remaining daylight; blockers come first. */
 export function listWeatherReasons(plan: DayPlan, { forecast, nowMs }: AdviceContext): WeatherReason[] {
-  const { daylight } = plan.day;
-  if (!daylight || nowMs >= daylight.endMs) return [];
-  const remainingDaylight = { startMs: Math.max(nowMs, daylight.startMs), endMs: daylight.endMs };
+  const remainingDaylight = getRemainingDaylight(plan.day, nowMs);
+  if (!remainingDaylight) return [];
   const daylightHours = getOverlappingHours(forecast.hours, remainingDaylight);
   return WEATHER_FACTORS.flatMap((factor) => {
     const hours = daylightHours.filter((hour) => hasFactor(hour, factor));

@@ -129,6 +129,7 @@ export const advice = {
       chance: '{{Precipitation}} {{period}} ({{chance}}\u00A0chance)',
       amount: '{{Precipitation}} {{period}} ({{amount}}/h)',
       passes: 'Go once it has passed.',
+      light: 'It should be too light to undo the wash.',
       undoes: 'It would undo a wash.',
       spots: 'It could spot a fresh wash.',
       cover: 'Park under cover afterwards if you can.',

@@ -151,9 +151,10 @@ export const screens = {
     },
     status: {
       good: { label: 'Wash fits', text: 'A wash fits, and it should stay dry afterwards.' },
-      workable: { label: 'Workable', text: 'A wash fits, but the day after is not sure to be dry.' },
+      workable: { label: 'Workable', text: 'A wash fits, but it may not stay dry afterwards.' },
       heat: { label: 'Workable', text: 'A wash fits, but the heat dries soap onto the paint.' },
       cold: { label: 'Workable', text: 'A wash fits, but it’s chilly.' },
+      adjacent_penalty: { label: 'Workable', text: 'A wash fits, but part of it falls in a hot or chilly hour.' },
       rain_follows: { label: 'Rain follows', text: 'A wash fits, but rain within a day would undo it.' },
       rain: { label: '{{Precipitation}}', text: 'Too wet for a wash.' },
       freezing: { label: 'Risk of ice', text: 'Too cold: water could freeze on the car.' },
@@ -227,8 +228,10 @@ export const screens = {
     field: '{{days}}, {{edge}}',
     reversed: 'The end must be after the start. Until you fix it, {{range}} still applies.',
     shorter_than_wash: 'That’s shorter than your {{minutes}}-minute wash. Until you fix it, {{range}} still applies.',
-    savedTooShort: 'These hours are shorter than your {{minutes}}-minute wash, so no window can fit.',
-    tooShortForWash: 'Shorter than your wash',
+    no_quarter_hour:
+      'A wash starts on the quarter hour, so {{minutes}} minutes won’t fit. Until you fix it, {{range}} still applies.',
+    savedTooShort: 'These hours are too short for your {{minutes}}-minute wash. Widen them, or shorten the wash.',
+    tooShortForWash: 'Too short for your wash',
   },
   error: {
     title: 'Something went wrong',

@@ -42,5 +42,9 @@ test.each(['America/Not_In_Zone_Data', null])('time zone %s is replaced by a kno
 });
 
 test('the region decides the units and the clock that the locale does not report', () => {
-  expect(getPreferences({ regionCode: 'US' })).toMatchObject({ rainUnit: 'in', windUnit: 'mph', uses24HourClock: false });
+  expect(getPreferences({ regionCode: 'US' })).toMatchObject({
+    rainUnit: 'in',
+    windUnit: 'mph',
+    uses24HourClock: false,
+  });
 });
