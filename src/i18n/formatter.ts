@@ -8,14 +8,17 @@ export type Formatter = ReturnType<typeof createFormatter>;
 export function createFormatter(options: TimeFormatOptions & { units: Units }) {
   const { t, units, nowMs } = options;
 
+  const rainNames = {
+    Precipitation: t('precipitation.rain.capitalized'),
+    precipitation: t('precipitation.rain.lowercase'),
+  };
+  const snowNames = {
+    Precipitation: t('precipitation.snow.capitalized'),
+    precipitation: t('precipitation.snow.lowercase'),
+  };
+
   /** The interpolation values for a sentence that says "rain" or "snow". */
-  function getPrecipitationNames(isSnow: boolean) {
-    const kind = isSnow ? 'snow' : 'rain';
-    return {
-      Precipitation: t(`precipitation.${kind}.capitalized`),
-      precipitation: t(`precipitation.${kind}.lowercase`),
-    };
-  }
+  const getPrecipitationNames = (isSnow: boolean) => (isSnow ? snowNames : rainNames);
 
   return { t, nowMs, getPrecipitationNames, ...createTimeFormatter(options), ...createUnitFormatter(t, units) };
 }

@@ -15,6 +15,11 @@ type Instant = string | number;
 
 export function createTimeFormatter({ t, locale, timeZone, nowMs }: TimeFormatOptions) {
   const today = getLocalDate(nowMs, timeZone);
+  const weekdayNames = {
+    long: t('date.weekdays', { returnObjects: true }),
+    short: t('date.shortWeekdays', { returnObjects: true }),
+  };
+  const monthNames = t('date.months', { returnObjects: true });
   const getDate = (instant: Instant) => getLocalDate(new Date(instant).getTime(), timeZone);
   const getClockTime = (instant: Instant) => getLocalClockTime(new Date(instant).getTime(), timeZone);
 
@@ -48,13 +53,13 @@ export function createTimeFormatter({ t, locale, timeZone, nowMs }: TimeFormatOp
     return formatClockRange({ start: getClockTime(start), end: getClockTime(end) });
   }
 
-  function formatWeekday(date: string, key: 'date.weekdays' | 'date.shortWeekdays' = 'date.weekdays'): string {
-    return t(key, { returnObjects: true })[getWeekdayIndex(date)] ?? date;
+  function formatWeekday(date: string, length: 'long' | 'short' = 'long'): string {
+    return weekdayNames[length][getWeekdayIndex(date)] ?? date;
   }
 
   /** "12 May" or "May 12". */
   function formatDate(date: string): string {
-    const month = t('date.months', { returnObjects: true })[Number(date.slice(5, 7)) - 1] ?? '';
+    const month = monthNames[Number(date.slice(5, 7)) - 1] ?? '';
     return t(locale.isMonthFirst ? 'date.monthFirst' : 'date.dayFirst', { day: Number(date.slice(8)), month });
   }
 
@@ -88,7 +93,7 @@ export function createTimeFormatter({ t, locale, timeZone, nowMs }: TimeFormatOp
   /** "Today 10:30", or "Thu 10:30" with `isShort`. */
   function formatDayAndTime(instant: Instant, isShort = false): string {
     const date = getDate(instant);
-    const day = isShort ? formatWeekday(date, 'date.shortWeekdays') : formatDayName(date);
+    const day = isShort ? formatWeekday(date, 'short') : formatDayName(date);
     return t('time.withDay', { day, time: formatTime(instant) });
   }
 
