@@ -4,7 +4,7 @@ import { chromium, type Page } from '@playwright/test';
 import { SCENARIOS } from '../dev/scenarios';
 import type { Scenario } from '../dev/scenarios/scenario';
 import { findChromium } from './support/findChromium';
-import { CHROMIUM_ARGUMENTS, enlargeText, openScenario } from './support/scenarioPage';
+import { CHROMIUM_ARGUMENTS, enlargeText, findExpectedText, openScenario } from './support/scenarioPage';
 import { exportWebPreview, serveWebPreview } from './support/webPreview';
 
 const COLOR_SCHEMES = ['light', 'dark'] as const;
@@ -34,7 +34,7 @@ async function captureScenario(page: Page, baseUrl: string, name: string, scenar
   await openScenario(page, baseUrl, name, scenario);
   if (options['large-text']) await enlargeText(page);
   if (options['full-height']) await expandViewportToContent(page);
-  else if (name.startsWith('purchase')) await page.getByText('About and limits').scrollIntoViewIfNeeded();
+  else await findExpectedText(page, scenario).scrollIntoViewIfNeeded();
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(SETTLE_TIME_MS);

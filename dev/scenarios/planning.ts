@@ -3,7 +3,7 @@ import {
   buildDayRoute,
   buildTabRoute,
   failPrimaryProvider,
-  goOffline,
+  simulateNetworkFailure,
   stallProviders,
   type Scenarios,
 } from './scenario';
@@ -28,10 +28,19 @@ export const PLANNING_SCENARIOS: Scenarios = {
     route: days,
     expectedText: 'None of the next three days suits a wash.',
   },
-  'days-without-forecast': { services: { weather: { hourCount: 48 } }, route: days, expectedText: 'Not forecast yet' },
-  'days-offline': { services: { cachedAt: '07:10' }, configure: goOffline, route: days, expectedText: 'Offline' },
+  'days-without-forecast': {
+    services: { weather: { hourCount: 48, sun: 'calculated' } },
+    route: days,
+    expectedText: 'Not forecast yet',
+  },
+  'days-offline': {
+    services: { cachedAt: '07:10' },
+    configure: simulateNetworkFailure,
+    route: days,
+    expectedText: 'Offline',
+  },
   'days-loading': { configure: stallProviders, route: days, expectedText: 'Checking the forecast…' },
-  'days-no-forecast': { configure: goOffline, route: days, expectedText: 'No forecast yet' },
+  'days-no-forecast': { configure: simulateNetworkFailure, route: days, expectedText: 'No forecast yet' },
   'day-detail-today': { services: rainyAfternoon, route: buildDayRoute('2026-05-12'), expectedText: 'Soonest' },
   'day-detail-later': { route: buildDayRoute('2026-05-14'), expectedText: 'Forecast only reaches 00:00 on Friday' },
   'day-detail-passed': { route: buildDayRoute('2026-05-11'), expectedText: 'That day has passed' },
@@ -56,5 +65,5 @@ export const PLANNING_SCENARIOS: Scenarios = {
     expectedText: 'The forecast doesn’t cover this hour.',
   },
   'timeline-loading': { configure: stallProviders, route: timeline, expectedText: 'Checking the forecast…' },
-  'timeline-no-forecast': { configure: goOffline, route: timeline, expectedText: 'No forecast yet' },
+  'timeline-no-forecast': { configure: simulateNetworkFailure, route: timeline, expectedText: 'No forecast yet' },
 };

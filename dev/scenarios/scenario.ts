@@ -31,7 +31,7 @@ export function buildDayRoute(date: string): InitialState {
   return buildTabRoute('Days', { routes: [{ name: 'DayList' }, { name: 'DayDetail', params: { date } }] });
 }
 
-export function goOffline(services: FakeAppServices): void {
+export function simulateNetworkFailure(services: FakeAppServices): void {
   services.failAllProviders({ type: 'network' });
 }
 

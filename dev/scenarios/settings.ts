@@ -4,6 +4,7 @@ import { STEADY_RAIN } from './weather';
 
 const route = buildTabRoute('Settings');
 const availabilityRoute = buildStackRoute('Tabs', 'Availability');
+const aboutRoute = buildStackRoute('Tabs', 'About');
 const withFreeHours = { settings: { isAvailabilityEnabled: true } };
 
 function buildPurchaseScenario(outcome: FakePurchases['outcome'], expectedText: string): Scenario {
@@ -29,12 +30,12 @@ export const SETTINGS_SCENARIOS: Scenarios = {
   'notification-on': {
     route,
     steps: [{ press: 'Evening before a good day' }],
-    expectedText: 'Next: today, for Wednesday',
+    expectedText: 'Next: 19:00 today, for Wednesday',
   },
   'notification-none-planned': {
     services: { weather: { defaults: STEADY_RAIN }, settings: { notifyEnabled: true } },
     route,
-    expectedText: 'None planned yet',
+    expectedText: 'None planned',
   },
   'notification-denied': {
     configure: ({ notifications }) => (notifications.isPermitted = false),
@@ -66,5 +67,8 @@ export const SETTINGS_SCENARIOS: Scenarios = {
     steps: [{ press: 'Settings' }],
     expectedText: 'Ad privacy choices',
   },
-  about: { route: buildStackRoute('Tabs', 'About'), expectedText: 'How the advice is decided' },
+  about: { route: aboutRoute, expectedText: 'Pollen, dust and road salt' },
+  'about-rules': { route: aboutRoute, expectedText: 'No wash at home in gusts of 40 km/h or more.' },
+  'about-privacy': { route: aboutRoute, expectedText: 'Google’s ad network sees your IP address' },
+  'about-credits': { route: aboutRoute, expectedText: 'Car Wash Weather Planner 1.0.0' },
 };

@@ -10,12 +10,13 @@ function buildScenario(expectedText: string, weather: ForecastOptions, options: 
 
 export const TODAY_ADVICE_SCENARIOS: Scenarios = {
   good: buildScenario('Any start until 17:30 is just as good', {}),
+  'good-car-wash': buildScenario('Dry and frost-free for the trip.', {}, { settings: { washMode: 'carwash' } }),
   hot: buildScenario(
     'Hot sun on the panels. Wash in shade, or after 4 PM.',
     { place: PHOENIX, defaults: { rainChancePct: 0 }, overrides: { '10:00..16:00': HOT_SUN } },
     { now: '11:54', locale: US_LOCALE },
   ),
-  'extreme-heat': buildScenario('Shade is not enough. Use a car wash instead.', {
+  'extreme-heat': buildScenario('Only at a car wash', {
     place: PHOENIX,
     defaults: { tempC: 44 },
   }),
@@ -60,7 +61,7 @@ export const TODAY_ADVICE_SCENARIOS: Scenarios = {
   'outside-free-hours': buildScenario('You’re free from 16:00.', {}, { settings: { isAvailabilityEnabled: true } }),
   'truncated-outlook': buildScenario('Forecast only reaches 17:00 today', { hourCount: 17 }),
   'chance-not-given': { ...buildScenario('not given', WITHOUT_CHANCES), configure: failPrimaryProvider },
-  'tip-frost': buildScenario('Frost from 22:00', { overrides: { '22:00..+1 05:00': { tempC: -2 } } }),
+  'tip-frost': buildScenario('Dry the door seals and locks.', { overrides: { '22:00..+1 05:00': { tempC: -2 } } }),
   'tip-wet-roads': buildScenario('Roads may be wet until 12:00', { overrides: { '06:00..09:00': STEADY_RAIN } }),
   'tip-heat': buildScenario('Sunny and 25 °C', { defaults: { tempC: 25, cloudPct: 10 } }),
   'tip-gust': buildScenario('Breezy, up to 34 km/h', { defaults: { gustKph: 34 } }),

@@ -2,7 +2,7 @@ import { createElement } from 'react';
 import type { FakeAppServices } from '../../test/fakes/fakeAppServices';
 import { storeRecord } from '../../test/fakes/fakeServices';
 import { PORTLAND } from '../../test/fixtures/places';
-import { denyLocation, failPrimaryProvider, goOffline, stallProviders, type Scenarios } from './scenario';
+import { denyLocation, failPrimaryProvider, simulateNetworkFailure, stallProviders, type Scenarios } from './scenario';
 
 const LONG_NAME_PLACE = { ...PORTLAND, label: 'Saint-Remy-en-Bouzemont-Saint-Genest-Iss' };
 
@@ -10,8 +10,8 @@ function failWithServerErrors(services: FakeAppServices): void {
   services.failAllProviders({ type: 'response', status: 503, body: 'Service Unavailable' });
 }
 
-/** React renders a failing component a second time before it gives up, so the failure lasts for a time, not a count. */
-function breakBannerBriefly({ ads }: FakeAppServices): void {
+/** React retries a failed render before it invokes the error boundary, so the failure lasts for a time, not a count. */
+function injectBannerRenderError({ ads }: FakeAppServices): void {
   const { Banner } = ads;
   let isBroken = true;
   ads.Banner = function BrokenBanner(props) {
@@ -30,16 +30,20 @@ export const TODAY_DATA_SCENARIOS: Scenarios = {
   },
   offline: {
     services: { now: '21:05', cachedAt: '18:40' },
-    configure: goOffline,
+    configure: simulateNetworkFailure,
     expectedText: 'Last checked 18:40, 12 May',
   },
-  stale: { services: { now: '+1 09:24', cachedAt: '18:40' }, configure: goOffline, expectedText: 'over 12 hours old' },
+  stale: {
+    services: { now: '+1 09:24', cachedAt: '18:40' },
+    configure: simulateNetworkFailure,
+    expectedText: 'over 12 hours old',
+  },
   'out-of-date': {
     services: { now: '+1 19:00', cachedAt: '18:40' },
-    configure: goOffline,
+    configure: simulateNetworkFailure,
     expectedText: 'Out of date',
   },
-  'no-forecast': { configure: goOffline, expectedText: 'No forecast yet' },
+  'no-forecast': { configure: simulateNetworkFailure, expectedText: 'No forecast yet' },
   'providers-failed': {
     services: { cachedAt: '08:10' },
     configure: failWithServerErrors,
@@ -54,7 +58,7 @@ export const TODAY_DATA_SCENARIOS: Scenarios = {
   'location-denied-saved-place': {
     services: { settings: { useDeviceLocation: true } },
     configure: denyLocation,
-    expectedText: 'Location is off for this app, so this is Portland.',
+    expectedText: 'Location is off for this app. Showing Portland.',
   },
   'location-denied-no-place': {
     services: { place: null, settings: { useDeviceLocation: true } },
@@ -63,7 +67,7 @@ export const TODAY_DATA_SCENARIOS: Scenarios = {
   },
   'storage-failing': {
     configure: ({ storage }) => storage.unwritableKeys.add('forecastCache'),
-    expectedText: 'changes may not be kept',
+    expectedText: 'Check its free space',
   },
   'long-place-name': { services: { place: LONG_NAME_PLACE }, expectedText: LONG_NAME_PLACE.label },
   'banner-loaded': { expectedText: 'Sample banner' },
@@ -72,5 +76,5 @@ export const TODAY_DATA_SCENARIOS: Scenarios = {
     configure: ({ storage }) => storeRecord(storage, 'entitlement', { adFree: true, purchaseToken: 'sample' }),
     expectedText: 'Good now',
   },
-  'unexpected-error': { configure: breakBannerBriefly, expectedText: 'Something went wrong' },
+  'unexpected-error': { configure: injectBannerRenderError, expectedText: 'Something went wrong' },
 };

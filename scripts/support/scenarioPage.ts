@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import type { Scenario, Step } from '../../dev/scenarios/scenario';
 import { TYPOGRAPHY } from '../../src/theme/tokens';
 
@@ -20,13 +20,17 @@ async function performStep(page: Page, step: Step): Promise<void> {
   return control.click();
 }
 
+export function findExpectedText(page: Page, { expectedText }: Scenario): Locator {
+  return page.getByText(expectedText).filter({ visible: true }).first();
+}
+
 /** Opens the scenario with a phone's safe areas, performs its steps and waits for its text. */
 export async function openScenario(page: Page, baseUrl: string, name: string, scenario: Scenario): Promise<void> {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
   await page.goto(`${baseUrl}/?scenario=${name}&menu=hidden`);
   for (const step of scenario.steps ?? []) await performStep(page, step);
-  await page.getByText(scenario.expectedText).filter({ visible: true }).first().waitFor();
+  await findExpectedText(page, scenario).waitFor();
 }
 
 /** A browser has no system font scale, so this enlarges each text style as a phone set to 200% does. */

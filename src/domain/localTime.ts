@@ -1,4 +1,4 @@
-// The only module that knows time zones. moment-timezone bundles its own zone data, whereas Intl is unreliable for named
+// The only module that uses time zone data. moment-timezone bundles its own zone data, whereas Intl is unreliable for named
 // zones on Hermes. Instants are epoch milliseconds, dates are YYYY-MM-DD and clock times are HH:mm.
 import moment from 'moment-timezone';
 

@@ -123,7 +123,9 @@ function describeImperfect(
   return t('summary.uncertain.gap');
 }
 
-function describeIdeal({ t }: Formatter, { conditions }: WindowAssessment): string {
+function describeIdeal({ t, formatTimeFrom }: Formatter, { conditions, tips, date }: WindowAssessment): string {
+  const frost = tips.find((tip) => tip.kind === 'freezing_after_wash');
+  if (frost) return t('summary.dryWithFrost', { time: formatTimeFrom(frost.time, date) });
   const isMild = conditions.tempC >= THRESHOLDS.coldBelowC && conditions.tempC < THRESHOLDS.tips.moderateHeatTempC;
   const isCalm = (conditions.gustKph ?? conditions.windKph) < THRESHOLDS.tips.moderateGustKph;
   return t(isMild && isCalm ? 'summary.mildAndDry' : 'summary.dry');

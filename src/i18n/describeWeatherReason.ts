@@ -123,6 +123,10 @@ function describeColdFix(context: ReasonContext, reason: ReasonOf<'cold' | 'free
   const mildestHour = describeMildestHour(context, reason);
   if (isDayRuledOut(context)) return context.day.window && mildestHour ? mildestHour : t('reason.cold.otherDay');
   const avoidance = findAvoidance(context, reason);
+  if (avoidance?.direction === 'wait' && reason.mildestHour?.time === context.day.window?.start && reason.mildestHour) {
+    const temperature = context.format.formatTemperature(reason.mildestHour.tempC);
+    return t('reason.cold.waitForMildest', { time: avoidance.time, temperature });
+  }
   return joinSentences(avoidance ? describeAvoidance(context, avoidance) : t('reason.cold.warmWater'), mildestHour);
 }
 

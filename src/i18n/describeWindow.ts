@@ -10,7 +10,7 @@ export type WindowText = {
   figure: string;
   caption: string | null;
   /** True for a window that rain would undo, which must not look like the time to wash. */
-  isUndone: boolean;
+  isFollowedByRain: boolean;
 };
 
 function describeCaption(format: Formatter, day: WindowAssessment): string {
@@ -33,13 +33,13 @@ export function describeWindow(format: Formatter, day: WindowAssessment): Window
   const range = format.formatRange(day.window);
   if (day.rule === 'rain_follows') {
     const figure = t('window.thenRain', { ...format.getPrecipitationNames(day.outlook.isSnow), range });
-    return { prefix: null, figure, caption: null, isUndone: true };
+    return { prefix: null, figure, caption: null, isFollowedByRain: true };
   }
   if (day.isToday || day.latestStart === day.window.start) {
-    return { prefix: null, figure: range, caption: describeCaption(format, day), isUndone: false };
+    return { prefix: null, figure: range, caption: describeCaption(format, day), isFollowedByRain: false };
   }
   const figure = format.formatRange(getUsableRange(day));
-  return { prefix: t('window.anyTime'), figure, caption: t('window.best', { range }), isUndone: false };
+  return { prefix: t('window.anyTime'), figure, caption: t('window.best', { range }), isFollowedByRain: false };
 }
 
 export function describeAlternativeWindow(format: Formatter, day: WindowAssessment): string | null {

@@ -5,9 +5,9 @@ import { createI18n } from '../i18n/createI18n';
 import type { Clock } from '../services/clock';
 import type { Services } from '../services/services';
 import type { AppState } from './appState';
-import { createTaskQueue, type TaskQueue } from './asyncTools';
 import { deriveAdvice } from './deriveAdvice';
 import { createDefaultRecords, RECORD_NAMES, type RecordName } from './records';
+import { createTaskQueue, type TaskQueue } from './taskQueue';
 
 /** Work in progress, which no screen shows. */
 type Tasks = {
@@ -47,7 +47,7 @@ export function updateState({ state }: Store, changes: Partial<AppState>): void 
   Object.assign(state, markRefs({ advice: deriveAdvice(state) }));
 }
 
-/** Starts no I/O; `loadRecords` and `startApp` do. */
+/** Starts no I/O; `loadRecords` and `resumeApp` do. */
 export function createStore(services: Services): Store {
   const locale = services.locale.getPreferences();
   const initialState: AppState = {

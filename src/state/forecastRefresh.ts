@@ -51,7 +51,7 @@ export function refreshForecast(store: Store): Promise<void> {
 }
 
 /** Drops the pending response and the last failure, which belong to the previous place. */
-export function abandonRefresh(store: Store): void {
+export function cancelRefresh(store: Store): void {
   store.tasks.refresh = null;
   updateState(store, { isRefreshing: false, refreshFailure: null });
 }

@@ -31,10 +31,9 @@ export async function resumeApp(store: Store): Promise<void> {
   ]);
 }
 
-/** Loads the state and subscribes to the services' events. Returns the function that unsubscribes. */
-export function startApp(store: Store): () => void {
+/** Returns the function that unsubscribes. */
+export function subscribeToServices(store: Store): () => void {
   const { purchases, notifications } = store.services;
-  void resumeApp(store);
   const removeListeners = [
     purchases.addListener((event) => void loadRecords(store).then(() => handlePurchaseEvent(store, event))),
     notifications.addOpenListener((requestedDate) => updateState(store, { requestedDate })),

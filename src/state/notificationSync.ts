@@ -4,9 +4,9 @@ import { describeNotification } from '../i18n/describeNotification';
 import { createFormatter } from '../i18n/formatter';
 import type { NotificationRequest } from '../services/notificationScheduler';
 import type { AppState } from './appState';
-import { rejectAfterTimeout } from './asyncTools';
 import { getCurrentMinuteMs, updateState, type Store } from './createStore';
 import { saveRecord } from './persistence';
+import { rejectAfterTimeout } from './timeout';
 
 function buildRequest({ state, i18n }: Store): NotificationRequest | null {
   const { advice, settings, locale, nowMs } = state;
@@ -67,7 +67,7 @@ async function scheduleNotification(store: Store, request: NotificationRequest):
   }
 }
 
-async function synchronize(store: Store): Promise<void> {
+async function applyNotificationState(store: Store): Promise<void> {
   const { services, state, tasks } = store;
   if (!state.isLoaded || tasks.unreadRecords.has('settings')) return;
   await disableWithoutPermission(store);
@@ -94,7 +94,7 @@ async function synchronize(store: Store): Promise<void> {
 /** Makes the pending notification and the background refresh match the state. Calls run in sequence and never reject. */
 export function syncNotification(store: Store): Promise<void> {
   return store.tasks.notificationQueue.enqueue(() =>
-    synchronize(store).catch(() => {
+    applyNotificationState(store).catch(() => {
       if (store.state.settings.notifyEnabled) updateState(store, { notificationProblem: 'scheduling_failed' });
     }),
   );

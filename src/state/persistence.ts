@@ -1,6 +1,6 @@
-import { rejectAfterTimeout } from './asyncTools';
 import { getCurrentMinuteMs, updateState, type Store } from './createStore';
 import { createDefaultRecords, encodeRecord, readRecord, RECORD_NAMES, type RecordName, type Records } from './records';
+import { rejectAfterTimeout } from './timeout';
 
 /** Replaces the defaults of an unread record with its stored value, and applies the updates made in the meantime. */
 async function readIfUnread(store: Store, name: RecordName): Promise<void> {

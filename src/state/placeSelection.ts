@@ -1,11 +1,11 @@
 import { getDistanceKm, roundCoordinates, type Coordinates, type Place } from '../domain/place';
 import { getActivePlace, type LocationStatus } from './appState';
-import { rejectAfterTimeout } from './asyncTools';
 import { updateState, type Store } from './createStore';
-import { abandonRefresh, refreshForecastIfDue } from './forecastRefresh';
+import { cancelRefresh, refreshForecast, refreshForecastIfDue } from './forecastRefresh';
 import { syncNotification } from './notificationSync';
 import { saveRecord } from './persistence';
 import type { Records } from './records';
+import { rejectAfterTimeout } from './timeout';
 
 export const LOCATION_TIMEOUT_MS = 15_000;
 
@@ -16,7 +16,7 @@ function savePlaces(store: Store, changes: Partial<Records['places']>): void {
   const previousId = getActivePlace(store.state)?.id;
   void saveRecord(store, 'places', changes);
   if (getActivePlace(store.state)?.id !== previousId) {
-    abandonRefresh(store);
+    cancelRefresh(store);
     void refreshForecastIfDue(store);
   }
   void syncNotification(store);
@@ -36,12 +36,23 @@ async function labelDevicePlace(store: Store, place: Place): Promise<void> {
   savePlaces(store, { device: { ...place, label: nearest.label, regionLabel: nearest.regionLabel, tz: nearest.tz } });
 }
 
+/** When the new position's forecast cannot be fetched, the advice for `previousPlace` is better than none. */
+async function revertMoveOnFailure(store: Store, place: Place, previousPlace: Place): Promise<void> {
+  await refreshForecast(store);
+  const { places, forecastCache, refreshFailure } = store.state;
+  if (!refreshFailure || places.device?.id !== place.id || forecastCache.forecast?.placeId !== previousPlace.id) return;
+  void saveRecord(store, 'places', { device: previousPlace });
+  void syncNotification(store);
+}
+
 function applyCoordinates(store: Store, coordinates: Coordinates): void {
   const { lat, lon } = roundCoordinates(coordinates);
-  let place = store.state.places.device;
+  const previousPlace = store.state.places.device;
+  let place = previousPlace;
   if (!place || getDistanceKm(place, coordinates) > SAME_PLACE_RADIUS_KM) {
     place = { id: `device:${lat},${lon}`, label: '', lat, lon, tz: store.state.locale.timeZone };
     savePlaces(store, { device: place });
+    if (previousPlace) void revertMoveOnFailure(store, place, previousPlace);
   }
   if (!store.state.settings.useDeviceLocation) void saveRecord(store, 'settings', { useDeviceLocation: true });
   if (!place.label) void labelDevicePlace(store, place);

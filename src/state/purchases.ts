@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '../domain/localTime';
 import type { OwnedPurchase, PurchaseEvent } from '../services/purchaseClient';
 import type { PurchaseStatus } from './appState';
-import { rejectAfterTimeout } from './asyncTools';
 import { updateState, type Store } from './createStore';
 import { saveRecord } from './persistence';
+import { rejectAfterTimeout } from './timeout';
 
 const STORE_TIMEOUT_MS = 15_000;
 /** Long enough for the store's payment sheet or sign-in prompt. */

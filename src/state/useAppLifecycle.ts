@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { MINUTE_MS } from '../domain/localTime';
 import type { Store } from './createStore';
-import { advanceClock, resumeApp, startApp } from './lifecycle';
+import { advanceClock, restoreState, resumeApp, subscribeToServices } from './lifecycle';
 
 /** Calls `advanceClock` at the start of each minute. Returns the function that stops it. */
 function startMinuteTimer(store: Store): () => void {
@@ -19,9 +19,11 @@ function startMinuteTimer(store: Store): () => void {
 }
 
 export function useAppLifecycle(store: Store): void {
-  useEffect(() => startApp(store), [store]);
+  useEffect(() => subscribeToServices(store), [store]);
   useEffect(() => startMinuteTimer(store), [store]);
   useEffect(() => {
+    // A launch for the background task must not read the location or contact the store.
+    void (AppState.currentState === 'background' ? restoreState(store) : resumeApp(store));
     const subscription = AppState.addEventListener('change', (status) => {
       if (status === 'active') void resumeApp(store);
     });

@@ -29,6 +29,9 @@ const lightColors = {
   shadow: '#0F1F2E14',
   frost: '#4F8FDB',
   wind: '#667B94',
+  moon: '#F2B93B',
+  star: '#7C88CF',
+  tyre: '#14202D',
 };
 
 export type ColorName = keyof typeof lightColors;
@@ -78,6 +81,9 @@ export const DARK_PALETTE: Palette = {
   shadow: '#00000000',
   frost: '#DCECFF',
   wind: '#B7C6D8',
+  moon: '#FFF1B8',
+  star: '#FFFFFF',
+  tyre: '#3A4A5C',
   sky: {
     good: ['#0F4C7E', '#0F2438'],
     workable: ['#63410F', '#241C14'],

@@ -43,16 +43,24 @@ test('the weather is marked as a sample', async ({ page }) => {
   await expect(page.getByText('Sample weather, not a real forecast')).toBeVisible();
 });
 
-test('every tab opens', async ({ page }) => {
+test('Days opens a day', async ({ page }) => {
   await completeFirstRun(page);
 
   await openTab(page, 'Days');
   await page.getByRole('button', { name: /^Tomorrow/ }).click();
   await expect(page.getByText('Wednesday, 13 May')).toBeVisible();
+});
+
+test('Timeline steps to the next hour', async ({ page }) => {
+  await completeFirstRun(page);
 
   await openTab(page, 'Timeline');
   await page.getByRole('button', { name: 'Next hour' }).click();
   await expect(page.getByRole('heading', { name: 'Today 14:00' })).toBeVisible();
+});
+
+test('Settings opens About', async ({ page }) => {
+  await completeFirstRun(page);
 
   await openTab(page, 'Settings');
   await page.getByRole('button', { name: 'About and limits' }).click();

@@ -3,13 +3,19 @@ import { buildDayRoute, buildTabRoute } from '../../dev/scenarios/scenario';
 import { createFakeAppServices } from '../fakes/fakeAppServices';
 import { advanceTime, flushUpdates, pressControl, pullToRefresh, renderApp } from '../support/renderApp';
 
-test('a card opens its day, and Back returns to the list', async () => {
+test('a card opens its day', async () => {
   await renderApp(createFakeAppServices(), buildTabRoute('Days'));
 
   await pressControl(/^Tomorrow, Good/);
+
   expect(screen.getByText('Wednesday, 13 May')).toBeVisible();
+});
+
+test('Back returns from a day to the list', async () => {
+  await renderApp(createFakeAppServices(), buildDayRoute('2026-05-13'));
 
   await pressControl('Back');
+
   expect(screen.getByText('Next three days')).toBeVisible();
 });
 

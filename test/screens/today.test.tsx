@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { SCENARIOS } from '../../dev/scenarios';
 import { createFakeAppServices } from '../fakes/fakeAppServices';
 import { US_LOCALE } from '../fakes/fakeServices';
@@ -125,4 +125,15 @@ test.each([
   await renderApp(createFakeAppServices(SCENARIOS.get(scenarioName).services));
 
   expect(screen.getByTestId(`scene-${sceneName}`, { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('a launch in the background does not read the location', async () => {
+  const services = createFakeAppServices({ settings: { useDeviceLocation: true } });
+  const { currentState } = AppState;
+  AppState.currentState = 'background';
+
+  await renderApp(services);
+  AppState.currentState = currentState;
+
+  expect(services.location.positionRequestCount).toBe(0);
 });

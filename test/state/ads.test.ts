@@ -30,6 +30,17 @@ test('the SDK starts once', async () => {
   expect(store.state.adConsent).toEqual(CONSENT);
 });
 
+test('a start that ends without consent is repeated on return to the foreground', async () => {
+  const services = createServices();
+  services.ads.start.mockResolvedValue({ ...CONSENT, canRequestAds: false });
+  const store = await openAndRequestAds(services);
+  services.ads.start.mockResolvedValue(CONSENT);
+
+  await returnToForeground(store);
+
+  expect(store.state.adConsent).toEqual(CONSENT);
+});
+
 test('a failed start is retried on return to the foreground', async () => {
   const services = createServices();
   services.ads.start.mockImplementation(createRejection);

@@ -30,13 +30,20 @@ test.each([true, false])('setting the notification to %s sets the registration l
   expect(services.background.isRefreshEnabled).toBe(isEnabled);
 });
 
-test('with the notification off, it sends no request and unregisters itself', async () => {
+test('with the notification off, it sends no request', async () => {
+  const services = createFakeServices();
+
+  await runInNewProcess(services, '15:00');
+
+  expect(services.weatherService.requests).toEqual([]);
+});
+
+test('with the notification off, it unregisters itself', async () => {
   const services = createFakeServices();
   services.background.isRefreshEnabled = true;
 
   await runInNewProcess(services, '15:00');
 
-  expect(services.weatherService.requests).toEqual([]);
   expect(services.background.isRefreshEnabled).toBe(false);
 });
 

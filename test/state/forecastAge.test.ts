@@ -21,12 +21,19 @@ describe('a launch with a fresh cache for the device location', () => {
     return services;
   }
 
-  test('sends no request and does not use the place search', async () => {
+  test('sends no request', async () => {
     const services = await createServices();
 
     await openApp(services);
 
     expect(services.weatherService.requests).toEqual([]);
+  });
+
+  test('does not use the place search', async () => {
+    const services = await createServices();
+
+    await openApp(services);
+
     expect(services.placeSearch.callCount).toBe(0);
   });
 

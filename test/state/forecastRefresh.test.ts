@@ -4,7 +4,7 @@ import { buyAdRemoval } from '../../src/state/purchases';
 import { updateSettings } from '../../src/state/settingsActions';
 import { createFakeServices } from '../fakes/fakeServices';
 import { PHOENIX, PORTLAND } from '../fixtures/places';
-import { flushPromises, getStoredRecord, holdResults, openApp, returnToForeground } from './storeHarness';
+import { flushPromises, getStoredRecord, deferResults, openApp, returnToForeground } from './storeHarness';
 
 test('concurrent refreshes share one request', async () => {
   const services = createFakeServices({ cachedAt: '09:00' });
@@ -37,7 +37,7 @@ test('without a configured provider, the failure says so', async () => {
 describe('a place change', () => {
   async function openWithHeldResponses(options = {}) {
     const services = createFakeServices(options);
-    const releases = holdResults(services.forecastProviders[0], 'fetchForecast');
+    const releases = deferResults(services.forecastProviders[0], 'fetchForecast');
     return { services, releases, store: await openApp(services) };
   }
 

@@ -8,7 +8,7 @@ import {
   expireTimeouts,
   flushPromises,
   getStoredRecord,
-  holdResults,
+  deferResults,
   openApp,
   returnToForeground,
 } from './storeHarness';
@@ -74,7 +74,7 @@ describe('with permission', () => {
 
   test('a late label does not undo the selection of another place', async () => {
     const services = createFakeServices({ place: null });
-    const releases = holdResults(services.placeSearch, 'findNearest');
+    const releases = deferResults(services.placeSearch, 'findNearest');
     const store = await openAndLocate(services);
     selectPlace(store, PHOENIX);
 
@@ -116,6 +116,17 @@ describe.each([
   });
 });
 
+test('a move while offline keeps the advice for the previous position, under its own name', async () => {
+  const services = createFakeServices({ place: null });
+  const store = await openAndLocate(services);
+  services.failAllProviders({ type: 'network' });
+  services.location.position = PHOENIX;
+
+  await returnToForeground(store);
+
+  expect(store.state).toMatchObject({ refreshFailure: 'offline', advice: { place: { label: 'Portland' } } });
+});
+
 describe('permission withdrawn later', () => {
   async function withdrawPermission(place) {
     const store = await openAndLocate(createFakeServices({ place }));
@@ -130,10 +141,15 @@ describe('permission withdrawn later', () => {
     expect(state).toMatchObject({ locationStatus: 'denied', advice: { place: PHOENIX } });
   });
 
-  test('without a saved place gives no advice and does not repeat first run', async () => {
+  test('without a saved place gives no advice', async () => {
     const { state } = await withdrawPermission(null);
 
     expect(state).toMatchObject({ locationStatus: 'denied', advice: null });
+  });
+
+  test('without a saved place does not repeat first run', async () => {
+    const { state } = await withdrawPermission(null);
+
     expect(isFirstRunComplete(state)).toBe(true);
   });
 
@@ -169,7 +185,7 @@ test('the last position stays in use when location becomes unavailable', async (
 
 test('a place chosen while locating prevails over the position', async () => {
   const services = createFakeServices({ place: null });
-  const releases = holdResults(services.location, 'getCoordinates');
+  const releases = deferResults(services.location, 'getCoordinates');
   const store = await openApp(services);
   const outcome = selectDeviceLocation(store);
   await flushPromises();
@@ -184,7 +200,7 @@ test('a place chosen while locating prevails over the position', async () => {
 test('the return to the foreground after the permission prompt does not supersede the selection', async () => {
   const services = createFakeServices({ place: null, settings: { useDeviceLocation: true } });
   const store = await openApp(services);
-  const releases = holdResults(services.location, 'requestPermission');
+  const releases = deferResults(services.location, 'requestPermission');
   const outcome = selectDeviceLocation(store);
 
   await returnToForeground(store);

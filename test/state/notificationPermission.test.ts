@@ -2,7 +2,7 @@ import { runBackgroundRefresh } from '../../src/state/runBackgroundRefresh';
 import { setNotificationEnabled } from '../../src/state/settingsActions';
 import { createFakeServices } from '../fakes/fakeServices';
 import { createTestStore } from '../support/createTestStore';
-import { createRejection, fetchWeather, holdResults, openApp, returnToForeground } from './storeHarness';
+import { createRejection, fetchWeather, deferResults, openApp, returnToForeground } from './storeHarness';
 
 const REVERTED_STATE = { settings: { notifyEnabled: false }, notificationProblem: 'permission_denied' };
 
@@ -42,7 +42,7 @@ test('a denial leaves the toggle off with an explanation', async () => {
 
 test('turning it off during the permission request prevails', async () => {
   const services = createFakeServices();
-  const releases = holdResults(services.notifications, 'requestPermission');
+  const releases = deferResults(services.notifications, 'requestPermission');
   const store = await openApp(services);
   void setNotificationEnabled(store, true);
 
@@ -54,7 +54,7 @@ test('turning it off during the permission request prevails', async () => {
 
 test('nothing is scheduled in the past when the permission prompt outlasts the trigger', async () => {
   const services = createFakeServices({ now: '18:59' });
-  const releases = holdResults(services.notifications, 'requestPermission');
+  const releases = deferResults(services.notifications, 'requestPermission');
   void setNotificationEnabled(await openApp(services), true);
   services.setLocalTime('19:02');
 

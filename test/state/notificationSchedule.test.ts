@@ -7,7 +7,7 @@ import { parseLocalTime } from '../fixtures/buildForecast';
 import { HYDERABAD, PHOENIX, PORTLAND } from '../fixtures/places';
 import { createTestStore } from '../support/createTestStore';
 import { openEnabled, RAIN, TOMORROW_AT_19 } from './notificationSetup';
-import { advanceClockTo, fetchWeather, flushPromises, holdResults, openApp } from './storeHarness';
+import { advanceClockTo, fetchWeather, flushPromises, deferResults, openApp } from './storeHarness';
 
 test('turning it on schedules one for 19:00 on the evening before the good day', async () => {
   const services = createFakeServices();
@@ -29,7 +29,7 @@ test.each([
 
 test('the text names the device location once its label arrives', async () => {
   const { services, notifications, store } = await openEnabled({ place: null });
-  const releases = holdResults(services.placeSearch, 'findNearest');
+  const releases = deferResults(services.placeSearch, 'findNearest');
   await selectDeviceLocation(store);
   await flushPromises();
 
@@ -116,7 +116,7 @@ describe('the pending notification', () => {
 
   test('is cancelled only after a slow scheduling call has completed', async () => {
     const { notifications, store } = await openEnabled();
-    const releases = holdResults(notifications, 'schedule');
+    const releases = deferResults(notifications, 'schedule');
     void updateSettings(store, { notifyTime: '20:00' });
     await flushPromises();
 

@@ -7,7 +7,7 @@ import {
   expireTimeouts,
   flushPromises,
   getStoredRecord,
-  holdResults,
+  deferResults,
   openApp,
   returnToForeground,
 } from './storeHarness';
@@ -30,7 +30,7 @@ async function buyWithOutcome(outcome, purchaseFields = {}) {
 describe('a purchase', () => {
   test('stores the entitlement before it finishes the transaction', async () => {
     const { services, purchases, store } = await openWithPurchases();
-    const releases = holdResults(services.storage, 'setItem');
+    const releases = deferResults(services.storage, 'setItem');
     await buyAdRemoval(store);
     await flushPromises();
     expect(purchases.finishCount).toBe(0);

@@ -4,7 +4,7 @@ import { RECORD_NAMES } from '../../src/state/records';
 import { changeDuration, setNotificationEnabled, updateSettings } from '../../src/state/settingsActions';
 import { createFakeServices, US_LOCALE } from '../fakes/fakeServices';
 import { PORTLAND } from '../fixtures/places';
-import { flushPromises, getStoredRecord, holdResults, openApp } from './storeHarness';
+import { flushPromises, getStoredRecord, deferResults, openApp } from './storeHarness';
 
 test.each([
   [{}, { tempUnit: 'C', rainUnit: 'mm', windUnit: 'kph' }],
@@ -45,7 +45,7 @@ test.each([
 test('changes made during a slow write are all stored', async () => {
   const services = createFakeServices();
   const store = await openApp(services);
-  const releases = holdResults(services.storage, 'setItem');
+  const releases = deferResults(services.storage, 'setItem');
 
   for (let pressCount = 0; pressCount < 3; pressCount += 1) void changeDuration(store, 5);
   await flushPromises();

@@ -1,6 +1,6 @@
 // Drives the store as the app does. Importing this module enables fake timers for the test file.
 import { refreshForecast } from '../../src/state/forecastRefresh';
-import { advanceClock, resumeApp, startApp } from '../../src/state/lifecycle';
+import { advanceClock, resumeApp, subscribeToServices } from '../../src/state/lifecycle';
 import { createTestStore } from '../support/createTestStore';
 
 beforeEach(() => jest.useFakeTimers());
@@ -19,7 +19,8 @@ export function expireTimeouts() {
 /** A cold start. Call it again with the same services for a restart. */
 export async function openApp(services) {
   const store = createTestStore(services);
-  startApp(store);
+  subscribeToServices(store);
+  void resumeApp(store);
   await flushPromises();
   return store;
 }
@@ -54,7 +55,7 @@ export function createRejection() {
 }
 
 /** Delays the results of `service[methodName]`. The returned array receives one release function per call. */
-export function holdResults(service, methodName) {
+export function deferResults(service, methodName) {
   const method = service[methodName];
   const releases = [];
   service[methodName] = (...methodArguments) => {

@@ -49,7 +49,7 @@ async function requestPermission(): Promise<boolean> {
   return hasPermission();
 }
 
-async function schedule({ forDate, triggerAt, title, body }: NotificationRequest): Promise<string> {
+async function scheduleNotification({ forDate, triggerAt, title, body }: NotificationRequest): Promise<string> {
   await createAndroidChannel();
   return scheduleNotificationAsync({
     identifier: NOTIFICATION_ID,
@@ -78,7 +78,7 @@ export function createNotificationScheduler(): NotificationScheduler {
   return {
     hasPermission,
     requestPermission,
-    schedule,
+    schedule: scheduleNotification,
     cancel: () => cancelScheduledNotificationAsync(NOTIFICATION_ID),
     addOpenListener,
   };

@@ -5,8 +5,8 @@ import { describeConflict, isSnowReason } from '../../i18n/describeVerdict';
 import { describeOtherDayLink } from '../../i18n/describeWindow';
 import { Notice } from '../base/Notice';
 import { SegmentedControl } from '../base/SegmentedControl';
+import { ConditionsCard, ReasonsCard, TipsCard } from './ExplanationCards';
 import { OutlookCard } from './OutlookCard';
-import { ReasonsCard, TipsCard } from './ReasonsCard';
 import { WindowCard } from './WindowCard';
 import { getPrecipitationIcon } from './appearance';
 
@@ -39,7 +39,7 @@ function NextDayCards({ day }: { day: WindowAssessment }) {
 function OwnDayCards({ day, recommended, settings, onChangeStrategy, onOpenDay }: AdviceCardsProps) {
   const format = useFormatter();
   const { t } = format;
-  const undoneTitle = t(day.isToday ? 'window.todayTitle' : 'window.undoneTitle');
+  const rainFollowsTitle = t(day.isToday ? 'window.todayTitle' : 'window.rainFollowsTitle');
   const isAnotherDayAdvised = day.verdict === 'not_today' || day.rule === 'better_day';
   const link =
     recommended && isAnotherDayAdvised
@@ -56,7 +56,7 @@ function OwnDayCards({ day, recommended, settings, onChangeStrategy, onOpenDay }
   return (
     <>
       <WindowCard
-        title={day.rule === 'rain_follows' ? undoneTitle : t('window.title')}
+        title={day.rule === 'rain_follows' ? rainFollowsTitle : t('window.title')}
         day={day}
         control={strategyControl}
         link={link}
@@ -69,12 +69,14 @@ function OwnDayCards({ day, recommended, settings, onChangeStrategy, onOpenDay }
 /** Everything below the hero, for Today and Day detail. Today without a window shows the recommended day's. */
 export function AdviceCards(props: AdviceCardsProps) {
   const { day, recommended, settings } = props;
+  const hasReasons = day.reasons.length > 0;
   return (
     <>
       <ConflictLine day={day} />
       {day.isToday && !day.window && recommended ? <NextDayCards day={recommended} /> : <OwnDayCards {...props} />}
-      <ReasonsCard day={day} recommended={recommended} washMode={settings.washMode} />
+      {hasReasons && <ReasonsCard day={day} recommended={recommended} />}
       <TipsCard day={day} />
+      {!hasReasons && day.window && <ConditionsCard conditions={day.conditions} washMode={settings.washMode} />}
     </>
   );
 }

@@ -17,6 +17,9 @@ import { DayTrack } from './DayTrack';
 import { WindowSummary } from './WindowSummary';
 import { getOutlookIcon, getReasonIcon, VERDICT_APPEARANCE } from './appearance';
 
+/** Keeps a card from dimming when a scroll starts on it. */
+const PRESS_DELAY_MS = 80;
+
 function Footnote({ icon, children }: { icon: IconName; children: ReactNode }) {
   return (
     <Row align="flex-start" style={styles.footnote}>
@@ -64,7 +67,12 @@ export function DayCard({ day, recommended, onPress }: DayCardProps) {
   const { t } = format;
   const label = describeDayLabel(format, day);
   return (
-    <Touchable label={describeDayCard(format, day)} accessibilityHint={t('days.openHint')} onPress={onPress}>
+    <Touchable
+      label={describeDayCard(format, day)}
+      accessibilityHint={t('days.openHint')}
+      unstable_pressDelay={PRESS_DELAY_MS}
+      onPress={onPress}
+    >
       <Card outlineColor={day.recommended ? 'good' : undefined} style={styles.card}>
         {day.recommended && (
           <Row gap={6}>

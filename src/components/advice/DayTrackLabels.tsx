@@ -18,12 +18,12 @@ const TICK_LABEL_WIDTH = 50;
 function listTicks(format: Formatter, bounds: Interval, trackWidth: number, endLabelWidth: number) {
   const sinceMidnightMs = getMinuteOfDay(format.getClockTime(bounds.startMs)) * MINUTE_MS;
   const ticks: { instantMs: number; left: number }[] = [];
-  let freeFromX = endLabelWidth;
+  let minimumLabelX = endLabelWidth;
   for (let instantMs = bounds.startMs - sinceMidnightMs; instantMs < bounds.endMs; instantMs += TICK_STEP_MS) {
     const left = getFraction(instantMs, bounds) * trackWidth - TICK_LABEL_WIDTH / 2;
-    if (left < freeFromX || left + TICK_LABEL_WIDTH > trackWidth - endLabelWidth) continue;
+    if (left < minimumLabelX || left + TICK_LABEL_WIDTH > trackWidth - endLabelWidth) continue;
     ticks.push({ instantMs, left });
-    freeFromX = left + TICK_LABEL_WIDTH;
+    minimumLabelX = left + TICK_LABEL_WIDTH;
   }
   return ticks;
 }

@@ -12,7 +12,7 @@ import { getOutlookIcon, getRatingAppearance } from './appearance';
 
 type FigureProps = { label: string; spokenValue: string; value: string | null; unit: string; prefix?: string };
 
-/** A null `value` shows `spokenValue` in its place. */
+/** Shows `spokenValue` when `value` is null. */
 function Figure({ label, spokenValue, value, unit, prefix }: FigureProps) {
   const { t } = useFormatter();
   return (
@@ -22,7 +22,7 @@ function Figure({ label, spokenValue, value, unit, prefix }: FigureProps) {
           {spokenValue}
         </AppText>
       ) : (
-        <Row wrap gap={3} align="baseline">
+        <Row wrap gap={unit === t('unit.percent') ? 0 : 3} align="baseline">
           {prefix !== undefined && <AppText variant="rowTitle">{prefix}</AppText>}
           <AppText variant="title">{value}</AppText>
           <AppText variant="rowTitle">{unit}</AppText>

@@ -28,7 +28,7 @@ export function OutlookChart({ day: { window, outlook, isToday } }: { day: Windo
   const coveredIntervals = mergeIntervals(outlook.hours.map(toInterval));
   const wetHours = outlook.hours.filter(isWet);
   const isDrySoFar = !outlook.rainStart && outlook.hours.every((hour) => hour.chancePct !== null);
-  const knownColor = outlook.rainStart ? palette.trackBackground : palette.rainFollowsBand;
+  const knownColor = outlook.rainStart ? palette.trackBackground : palette.workableBand;
   const lineColor = isDrySoFar ? palette.goodBand : knownColor;
   const start = format.formatDayAndTime(bounds.startMs, !isToday);
   const end = format.formatDayAndTime(bounds.endMs, !isToday);

@@ -25,8 +25,8 @@ export function WindowCard({ title, day, control, link }: WindowCardProps) {
   const { t } = useFormatter();
   return (
     <Card style={styles.card}>
-      <View>
-        <Row wrap justify="space-between">
+      <View style={styles.touchLayer}>
+        <Row wrap justify="space-between" style={styles.touchLayer}>
           <SectionTitle title={title} />
           {control}
         </Row>
@@ -39,7 +39,7 @@ export function WindowCard({ title, day, control, link }: WindowCardProps) {
         )}
       </View>
       {link && (
-        <Touchable {...link} hitSlop={LINK_HIT_SLOP}>
+        <Touchable {...link} hitSlop={LINK_HIT_SLOP} style={styles.touchLayer}>
           <Row gap={2}>
             <AppText variant="rowTitle" color="accent">
               {link.label}
@@ -55,5 +55,7 @@ export function WindowCard({ title, day, control, link }: WindowCardProps) {
 
 const styles = StyleSheet.create({
   card: { gap: 6 },
+  // Above the later siblings, which would otherwise win the hit test inside a control's `hitSlop`.
+  touchLayer: { zIndex: 1 },
   noWindow: { marginTop: 2 },
 });

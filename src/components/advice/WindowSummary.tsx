@@ -10,14 +10,19 @@ import { Row } from '../base/Row';
 export function WindowSummary({ day, isCompact = false }: { day: WindowAssessment; isCompact?: boolean }) {
   const format = useFormatter();
   const palette = usePalette();
-  const { prefix, figure, caption, isUndone } = describeWindow(format, day);
+  const { prefix, figure, caption, isFollowedByRain } = describeWindow(format, day);
   const alternative = describeAlternativeWindow(format, day);
-  const [figureVariant, undoneVariant] = isCompact ? (['figure', 'heading'] as const) : (['title', 'figure'] as const);
+  const [figureVariant, rainFollowsVariant] = isCompact
+    ? (['figure', 'heading'] as const)
+    : (['title', 'figure'] as const);
   return (
     <View>
       <Row accessible wrap gap={6} align="baseline">
         {prefix !== null && <AppText variant="rowTitle">{prefix}</AppText>}
-        <AppText variant={isUndone ? undoneVariant : figureVariant} color={isUndone ? 'textMuted' : 'text'}>
+        <AppText
+          variant={isFollowedByRain ? rainFollowsVariant : figureVariant}
+          color={isFollowedByRain || day.rule === 'better_day' ? 'textMuted' : 'text'}
+        >
           {figure}
         </AppText>
       </Row>

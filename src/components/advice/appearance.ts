@@ -75,16 +75,17 @@ export function getScene(day: Assessment): SceneName {
     case 'rain':
     case 'wind':
     case 'heat':
+    case 'cold':
       return reason.factor;
     case 'freezing':
       return 'frost';
     case 'daylight':
       return reason.cause === 'too_late' ? 'partlyCloudy' : 'night';
     case 'outlook':
-      return reason.cause === 'rain_likely' ? 'rain' : 'partlyCloudy';
+      if (reason.cause === 'rain_likely') return 'rain';
+      return reason.cause === 'rain_possible' ? 'overcast' : 'partlyCloudy';
     case 'availability':
       return 'partlyCloudy';
-    case 'cold':
     case 'no_forecast':
       return 'cloudy';
   }

@@ -47,14 +47,21 @@ type PressableRowProps = RowContent & {
   role?: Role;
   trailingIcon?: IconName | null;
   isExpanded?: boolean;
+  isSelected?: boolean;
 };
 
 export function PressableRow(props: PressableRowProps) {
-  const { onPress, value, label, role, isExpanded, trailingIcon = 'ChevronRight', ...content } = props;
+  const { onPress, value, label, role, isExpanded, isSelected, trailingIcon = 'ChevronRight', ...content } = props;
   const defaultLabel = [content.title, content.subtitle, value].filter(Boolean).join(', ');
   const accessory = trailingIcon && <Icon name={trailingIcon} size={18} color="textMuted" />;
   return (
-    <Touchable label={label ?? defaultLabel} role={role} aria-expanded={isExpanded} onPress={onPress}>
+    <Touchable
+      label={label ?? defaultLabel}
+      role={role}
+      aria-expanded={isExpanded}
+      aria-selected={isSelected}
+      onPress={onPress}
+    >
       <ListRow {...content} accessory={accessory}>
         {value !== undefined && (
           <AppText variant="row" color={isExpanded ? 'accent' : 'textMuted'}>

@@ -6,14 +6,19 @@ import { AppText } from './AppText';
 import type { Appearance } from './Badge';
 import { TextButton } from './Button';
 import { Icon } from './Icon';
-import { Row } from './Row';
+import { getWrappingStyle, Row } from './Row';
+
+/** The border keeps a notice distinct from a sky of the same tone. */
+const BORDER_ALPHA = '2E';
 
 type NoticeProps = Appearance & { text: string; action?: { label: string; onPress: () => void } };
 
 export function Notice({ text, icon, tone, action }: NoticeProps) {
+  const palette = usePalette();
   const { foreground, background } = TONES[tone];
+  const colors = { backgroundColor: palette[background], borderColor: palette[foreground] + BORDER_ALPHA };
   return (
-    <Row gap={10} style={[styles.notice, { backgroundColor: usePalette()[background] }]}>
+    <Row gap={10} style={[styles.notice, colors]}>
       <Icon name={icon} color={foreground} />
       <Row wrap gap={12} style={styles.content}>
         <AppText variant="notice" color={foreground} style={styles.text}>
@@ -29,9 +34,10 @@ const styles = StyleSheet.create({
   notice: {
     minHeight: LAYOUT.touchTarget,
     borderRadius: LAYOUT.cardRadius,
-    paddingVertical: 11,
+    borderWidth: 1,
+    paddingVertical: 10,
     paddingHorizontal: LAYOUT.cardPaddingHorizontal,
   },
   content: { flex: 1 },
-  text: { flexGrow: 1, flexBasis: 200 },
+  text: getWrappingStyle(200),
 });

@@ -19,3 +19,11 @@ export function Row({ gap = 8, align = 'center', justify, wrap = false, style, .
   };
   return <View style={[layout, style]} {...viewProps} />;
 }
+
+/**
+ * For the child of a wrapping row that fills the line and needs at least `minimumWidth`. It must not shrink: Yoga ignores
+ * the `flexBasis` of a row's only child that both grows and shrinks, and its siblings then never wrap.
+ */
+export function getWrappingStyle(minimumWidth: number) {
+  return { flexGrow: 1, flexShrink: 0, flexBasis: minimumWidth };
+}

@@ -44,6 +44,7 @@ export function SegmentedControl<Value extends string>({
           key={option.value}
           role="radio"
           label={option.label}
+          accessibilityHint={label}
           aria-checked={option.value === value}
           hitSlop={HIT_SLOP}
           onPress={() => selectOption(option.value)}
@@ -61,7 +62,6 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
   track: { borderRadius: 13, padding: 3, maxWidth: '100%' },
   segment: {
-    flexGrow: 1,
     minWidth: LAYOUT.touchTarget,
     borderRadius: 10,
     paddingVertical: 6,

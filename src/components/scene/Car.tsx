@@ -1,9 +1,10 @@
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
+import { usePalette } from '../../theme/PaletteContext';
 
 function Wheel({ centerX }: { centerX: number }) {
   return (
     <>
-      <Circle cx={centerX} cy={73} r={17} fill="#14202D" />
+      <Circle cx={centerX} cy={73} r={17} fill={usePalette().tyre} />
       <Circle cx={centerX} cy={73} r={9.5} fill="#DCE5EE" />
       <Circle cx={centerX} cy={73} r={3.2} fill="#7E90A5" />
     </>

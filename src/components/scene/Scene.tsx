@@ -1,8 +1,21 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
+import Svg, { G } from 'react-native-svg';
 import { Car } from './Car';
-import { Bubble, Cloud, Leaf, Moon, RainDrops, Snowflake, Sparkle, StormClouds, Sun, WindLines } from './elements';
+import {
+  Bubble,
+  Cloud,
+  Leaf,
+  Moon,
+  RainDrops,
+  Snowflake,
+  Sparkle,
+  Star,
+  StormClouds,
+  Sun,
+  Thermometer,
+  WindLines,
+} from './elements';
 
 const WIDTH = 390;
 const TOP = -10;
@@ -37,6 +50,21 @@ const WEATHER = {
   cloudy: (
     <>
       <Cloud x={304} y={14} scale={0.65} opacity={0.8} />
+      {distantCloud}
+    </>
+  ),
+  overcast: (
+    <>
+      <G transform="translate(0 12)">
+        <StormClouds />
+      </G>
+      {distantCloud}
+    </>
+  ),
+  cold: (
+    <>
+      <Cloud x={300} y={16} scale={0.55} opacity={0.9} />
+      <Thermometer x={356} y={10} />
       {distantCloud}
     </>
   ),
@@ -77,10 +105,10 @@ const WEATHER = {
   night: (
     <>
       <Moon />
-      <Sparkle x={82} y={70} radius={4} />
-      <Sparkle x={122} y={54} radius={3} />
-      <Sparkle x={160} y={70} radius={3.5} />
-      <Sparkle x={372} y={2} radius={3} />
+      <Star x={82} y={70} radius={4} />
+      <Star x={122} y={54} radius={3} />
+      <Star x={160} y={70} radius={3.5} />
+      <Star x={372} y={2} radius={3} />
     </>
   ),
 } satisfies Record<string, ReactNode>;

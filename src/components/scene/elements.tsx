@@ -18,7 +18,7 @@ export function Sun({ x, y, radius, color }: Sized & { color: string }) {
 }
 
 export function Moon() {
-  return <Path d="M338 12A19 19 0 1 0 356 40A16 16 0 0 1 338 12Z" fill="#FFF1B8" />;
+  return <Path d="M338 12A19 19 0 1 0 356 40A16 16 0 0 1 338 12Z" fill={usePalette().moon} />;
 }
 
 type CloudProps = Position & { scale: number; color?: string; opacity?: number };
@@ -43,13 +43,27 @@ export function StormClouds() {
   );
 }
 
-export function Sparkle({ x, y, radius }: Sized) {
+export function Sparkle({ x, y, radius, color = WHITE }: Sized & { color?: string }) {
   return (
     <Path
       transform={`translate(${x} ${y}) scale(${radius})`}
       d="M0 -1Q0 0 1 0Q0 0 0 1Q0 0 -1 0Q0 0 0 -1Z"
-      fill={WHITE}
+      fill={color}
     />
+  );
+}
+
+export function Star(props: Sized) {
+  return <Sparkle {...props} color={usePalette().star} />;
+}
+
+export function Thermometer({ x, y }: Position) {
+  return (
+    <G transform={`translate(${x} ${y})`}>
+      <Path d="M-6 30V6A6 6 0 0 1 6 6V30A10 10 0 1 1 -6 30Z" fill={WHITE} stroke="#667B94" strokeWidth={2} />
+      <Path d="M0 38V24" stroke="#3B86F0" strokeWidth={4} strokeLinecap="round" />
+      <Circle cy={38} r={5.5} fill="#3B86F0" />
+    </G>
   );
 }
 

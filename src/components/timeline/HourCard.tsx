@@ -7,7 +7,7 @@ import { AppText } from '../base/AppText';
 import { Badge, type Appearance } from '../base/Badge';
 import { IconButton } from '../base/Button';
 import { Card } from '../base/Card';
-import { Row } from '../base/Row';
+import { getWrappingStyle, Row } from '../base/Row';
 
 const STATUS_APPEARANCE: Record<HourStatus, Appearance> = {
   good: VERDICT_APPEARANCE.good,
@@ -76,7 +76,7 @@ export function HourCard({ hour, hasPrevious, hasNext, onStep }: HourCardProps) 
 const styles = StyleSheet.create({
   card: { paddingTop: 6, gap: 8 },
   title: { flex: 1, paddingVertical: 10 },
-  explanation: { flexGrow: 1, flexBasis: 170 },
+  explanation: getWrappingStyle(170),
   values: { rowGap: 8 },
   value: { minWidth: '33%', maxWidth: '100%', paddingRight: 12 },
 });

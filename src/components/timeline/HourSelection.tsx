@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: PLOT_TOP - 3,
     width: COLUMN_WIDTH,
-    height: PLOT_BOTTOM - PLOT_TOP + 9,
+    height: PLOT_BOTTOM - PLOT_TOP + 6,
     borderRadius: 9,
     borderWidth: 1.5,
   },

@@ -16,8 +16,6 @@ import { TimelinePlot } from './TimelinePlot';
 import { getRainScaleMm } from './geometry';
 import { useChartScroll } from './useChartScroll';
 
-const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-
 function listLegendItems(format: Formatter, timeline: Timeline): LegendItem[] {
   const { t } = format;
   const hasUnknownHour = timeline.hours.some(({ weather }) => !weather || weather.chancePct === null);
@@ -52,7 +50,10 @@ export function TimelineChart({ timeline, selectedHour, selectedIndex, onSelect 
         role="slider"
         aria-label={format.t('timeline.chart')}
         aria-valuetext={describeHourForScreenReader(format, selectedHour)}
-        accessibilityActions={STEP_ACTIONS}
+        accessibilityActions={[
+          { name: 'increment', label: format.t('timeline.nextHour') },
+          { name: 'decrement', label: format.t('timeline.previousHour') },
+        ]}
         onAccessibilityAction={({ nativeEvent }) =>
           onSelect(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
         }

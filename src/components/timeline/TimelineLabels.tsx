@@ -18,11 +18,11 @@ type RangeLabelProps = ChartProps & { interval: Interval; top: number; width: nu
 /** Stays at the viewport's left edge while `interval` scrolls past it. Omitted when `interval` is narrower than `width`. */
 function RangeLabel({ interval, timeline, scrollX, top, width, children }: RangeLabelProps) {
   const extent = getHorizontalExtent(interval, timeline);
-  const travel = extent.width - width;
-  if (travel < 0) return null;
+  const maxTranslateX = extent.width - width;
+  if (maxTranslateX < 0) return null;
   const translateX = scrollX.interpolate({
-    inputRange: [extent.x, extent.x + travel],
-    outputRange: [0, travel],
+    inputRange: [extent.x, extent.x + maxTranslateX],
+    outputRange: [0, maxTranslateX],
     extrapolate: 'clamp',
   });
   return (
@@ -63,7 +63,7 @@ export const TimelineLabels = memo(function TimelineLabels(chart: ChartProps) {
   const format = useFormatter();
   const hourLabels = timeline.hours.flatMap(({ startMs }, index) => {
     const isLabelled = Number(format.getClockTime(startMs).slice(0, 2)) % HOUR_LABEL_STEP === 0;
-    const isClearOfEnds = index >= 2 && index < timeline.hours.length - 1;
+    const isClearOfEnds = index >= 3 && index < timeline.hours.length - 1;
     return isLabelled && isClearOfEnds ? [{ index, text: format.formatAxisTime(startMs) }] : [];
   });
   return (
@@ -82,7 +82,7 @@ export const TimelineLabels = memo(function TimelineLabels(chart: ChartProps) {
           key={index}
           variant="axis"
           color="textMuted"
-          style={[styles.hourLabel, styles.centered, { left: (index - 1) * COLUMN_WIDTH }]}
+          style={[styles.hourLabel, styles.centered, { left: index * COLUMN_WIDTH - HOUR_LABEL_WIDTH / 2 }]}
         >
           {text}
         </AppText>
@@ -92,7 +92,7 @@ export const TimelineLabels = memo(function TimelineLabels(chart: ChartProps) {
 });
 
 const styles = StyleSheet.create({
-  rangeLabel: { position: 'absolute', paddingLeft: 7, alignItems: 'flex-start' },
+  rangeLabel: { position: 'absolute', paddingLeft: 5, alignItems: 'flex-start' },
   hourLabel: { position: 'absolute', top: PLOT_BOTTOM + 6 },
   centered: { width: HOUR_LABEL_WIDTH, textAlign: 'center' },
 });

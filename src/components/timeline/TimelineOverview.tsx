@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { Animated, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import type { Interval } from '../../domain/interval';
@@ -60,14 +60,25 @@ export function TimelineOverview({ timeline, scrollX, viewportWidth, onSeek }: O
     borderColor: palette.text,
     transform: [{ translateX }],
   };
-  const seekToTouch = (event: GestureResponderEvent) => onSeek((event.nativeEvent.locationX / width) * CHART_WIDTH);
+  const stripPageX = useRef(0);
+
+  // Android reports a move's `locationX` relative to the view under the finger, which may no longer be the strip.
+  function seekToTouch({ nativeEvent }: GestureResponderEvent) {
+    onSeek(((nativeEvent.pageX - stripPageX.current) / width) * CHART_WIDTH);
+  }
+
+  function startSeeking(event: GestureResponderEvent) {
+    stripPageX.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
+    seekToTouch(event);
+  }
+
   return (
     <View
       aria-hidden
       testID="timeline-overview"
       onLayout={measureWidth}
       onStartShouldSetResponder={() => true}
-      onResponderGrant={seekToTouch}
+      onResponderGrant={startSeeking}
       onResponderMove={seekToTouch}
       style={styles.overview}
     >

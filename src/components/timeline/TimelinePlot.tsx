@@ -21,7 +21,7 @@ import {
 const BAND_OPACITY = 0.4;
 /** Lower, so that this grey band is not mistaken for the night. */
 const RAIN_FOLLOWS_OPACITY = 0.14;
-const UNKNOWN_BAR_HEIGHT = 26;
+const UNKNOWN_BAR_HEIGHT = 12;
 
 type PlotProps = { timeline: Timeline; rainScaleMm: number };
 
@@ -88,7 +88,7 @@ function ChanceBar({ x, chancePct }: { x: number; chancePct: number | null }) {
 }
 
 function Rainfall({ timeline, rainScaleMm }: PlotProps) {
-  const { rainfallLine } = usePalette();
+  const { rainfallLine, rainChanceBar } = usePalette();
   const isForecast = (hour: TimelineHour) => hour.weather !== null;
   const getCenterX = (hour: TimelineHour) => getX(hour.startMs, timeline) + COLUMN_WIDTH / 2;
   const getAmountY = (hour: TimelineHour) => getY((hour.weather?.values.precipMm ?? 0) / rainScaleMm);
@@ -96,7 +96,7 @@ function Rainfall({ timeline, rainScaleMm }: PlotProps) {
   const linePath = line(getCenterX, getAmountY).defined(isForecast).curve(curveMonotoneX)(timeline.hours);
   return (
     <>
-      <Path d={areaPath ?? ''} fill={rainfallLine} opacity={0.14} />
+      <Path d={areaPath ?? ''} fill={rainChanceBar} opacity={0.22} />
       <Path d={linePath ?? ''} fill="none" stroke={rainfallLine} strokeWidth={2.5} strokeLinecap="round" />
     </>
   );

@@ -4,8 +4,8 @@ import type { Units } from '../../domain/settings';
 import { TIMELINE_HOUR_COUNT, type Timeline } from '../../domain/timeline';
 import { MM_PER_INCH } from '../../i18n/unitFormatter';
 
-export const COLUMN_WIDTH = 26;
-export const BAR_WIDTH = 17;
+export const COLUMN_WIDTH = 24;
+export const BAR_WIDTH = 16;
 export const CHART_WIDTH = COLUMN_WIDTH * TIMELINE_HOUR_COUNT;
 
 /** From the top: day labels, band labels from `BAND_TOP`, the 100% line at `PLOT_TOP`, 0% at `PLOT_BOTTOM`, hour labels. */

@@ -50,8 +50,8 @@ function assessDay(plan: DayPlan, laterPlans: DayPlan[], context: AdviceContext)
   const { day, selected, candidates } = plan;
   const decision = decideVerdict(plan, laterPlans);
   const outlook = selected ? buildOutlook(context.forecast, selected.endMs) : null;
-  const isUndoneByRain = decision.rule === 'rain_follows';
-  const alternative = isUndoneByRain ? candidates.find((candidate) => candidate.rating === 'dry') : undefined;
+  const isFollowedByRain = decision.rule === 'rain_follows';
+  const alternative = isFollowedByRain ? candidates.find((candidate) => candidate.rating === 'dry') : undefined;
 
   const advice = {
     ...decision,
@@ -75,7 +75,7 @@ function assessDay(plan: DayPlan, laterPlans: DayPlan[], context: AdviceContext)
     latestStart: toIsoString(findLatestStartMs(candidates, selected)),
     outlook,
     conditions: describeConditions(selected),
-    tips: listTips(isUndoneByRain ? alternative : selected, outlook, context),
+    tips: listTips(isFollowedByRain ? alternative : selected, outlook, context),
   };
 }
 

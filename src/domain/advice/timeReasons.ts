@@ -53,7 +53,7 @@ function explainNoCurrentWindow(plan: DayPlan, context: AdviceContext): Reason[]
 /** The reasons other than weather for which a day has no window, or today has none at present. */
 export function listTimeReasons(plan: DayPlan, context: AdviceContext): Reason[] {
   if (!plan.selected) return explainNoWindow(plan, context);
-  // When rain would undo the wash, what delays its start is not what stands in the way.
+  // With a `rain_likely` outlook, the cause of the delay does not affect the verdict.
   const isDelayed = plan.isToday && !plan.current && plan.selected.rating !== 'rain_likely';
   return isDelayed ? explainNoCurrentWindow(plan, context) : [];
 }

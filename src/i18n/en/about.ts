@@ -2,15 +2,15 @@ export const about = {
   about: {
     title: 'About and limits',
     limits: {
-      heading: 'What it can’t see',
+      heading: 'Limits',
       car: { title: 'Your car', text: 'It doesn’t know how dirty it is, what paint it has or where it’s parked.' },
       air: {
         title: 'Pollen, dust and road salt',
-        text: 'These dirty a car on dry days too, and aren’t in the forecast.',
+        text: 'It can’t see these, and they dirty a car on dry days too.',
       },
       rules: {
         title: 'Opening hours and local rules',
-        text: 'Check when the car wash is open, and whether washing at home is allowed.',
+        text: 'It doesn’t know when a car wash is open, or whether washing at home is allowed where you live.',
       },
       dirt: {
         title: 'Dirt that can’t wait',
@@ -29,12 +29,12 @@ export const about = {
       },
       cold: {
         title: 'Cold',
-        text: 'No wash below {{home}} at home, or below {{carwash}} at a car wash. At home, below {{chilly}} is only workable.',
+        text: 'No wash below {{home}} at home, or below {{carwash}} at a car wash. Below {{chilly}} a wash at home is “Workable”, not “Good”.',
       },
       wind: { title: 'Wind', text: 'No wash at home in gusts of {{speed}} or more.' },
       heat: {
         title: 'Heat and sun',
-        text: 'At home it’s only workable from {{temperature}} with under {{cloud}} cloud and a UV index of {{uv}} or more, or from {{extreme}} in any sky.',
+        text: 'A wash at home is only “Workable” from {{temperature}} with under {{cloud}} cloud and a UV index of {{uv}} or more, or from {{extreme}} in any sky.',
       },
       outlook: {
         title: 'After the wash',

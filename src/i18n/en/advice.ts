@@ -10,11 +10,12 @@ export const advice = {
   summary: {
     mildAndDry: 'Mild and calm, and it should stay dry for a full day afterwards.',
     dry: 'Fine for a wash, and it should stay dry for a full day afterwards.',
+    dryWithFrost: 'It should stay dry for a full day, but there’s frost from\u00A0{{time}}.',
     heat: {
       shadeOrLater: 'Hot sun on the panels. Wash in shade, or after {{time}}.',
       shade: 'Hot sun on the panels. Wash in shade.',
       extremeLater: 'Too hot, even in shade. It eases at {{time}}.',
-      extreme: 'Too hot for a hand wash, even in shade. Use a car wash.',
+      extreme: 'Only at a car wash: it’s too hot by hand, even in shade.',
     },
     cold: {
       milderLater: 'It’s chilly now, and milder from\u00A0{{time}}.',
@@ -24,7 +25,7 @@ export const advice = {
       rain_possible: 'Fine to wash, but {{precipitation}} is possible from {{time}}.',
       truncated: 'Fine to wash, but the forecast ends too soon to be sure.',
       gap: 'Fine to wash, but part of the forecast is missing.',
-      chance_missing: 'Fine to wash, though this forecast gives no chance figures.',
+      chance_missing: 'Looks dry, but this forecast doesn’t say how likely rain is.',
     },
     delay: {
       rain: '{{Precipitation}} {{period}}.',
@@ -33,7 +34,7 @@ export const advice = {
       daylight: 'The sun rises at {{time}}.',
       availability: 'You’re free from {{time}}.',
       no_forecast: 'There’s no forecast for right now.',
-      startThenDry: 'Wash then, and it should stay dry.',
+      startThenDry: 'Wash after that, and it should stay dry.',
       startThen: 'You can wash from then.',
       fitsFrom: 'A wash fits from {{time}}.',
       bestAt: 'The best time to start is {{time}}.',
@@ -82,9 +83,9 @@ export const advice = {
   window: {
     title: 'Wash window',
     todayTitle: 'Today’s window',
-    undoneTitle: 'Dry spell',
+    rainFollowsTitle: 'Dry spell',
     nextTitle: 'Next window · {{day}}',
-    none: 'No time fits',
+    none: 'No good time',
     unknown: 'Not forecast yet',
     anyTime: 'Any time',
     best: 'Best window {{range}}',
@@ -159,6 +160,7 @@ export const advice = {
       warmWater: 'Use warm water and dry the car by hand.',
       otherDay: 'Wait for a milder day.',
       mildest: 'The mildest dry hour is {{time}}, at {{temperature}}.',
+      waitForMildest: 'Wait until {{time}}, when it’s {{temperature}}.',
       mildestAnyway: 'If you wash anyway, the mildest dry hour is {{time}}, at {{temperature}}.',
     },
     freezing: {

@@ -6,10 +6,7 @@ import { validateTimeRange, type LocalTimeRange } from '../../domain/settings';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { TimeRow } from '../common/TimeRow';
 
-const EDGES = [
-  { edge: 'start', icon: 'Sunrise' },
-  { edge: 'end', icon: 'Sunset' },
-] as const;
+const EDGES = ['start', 'end'] as const;
 
 type RangeEditorProps = {
   title: string;
@@ -38,10 +35,10 @@ export function RangeEditor({ title, savedRange, durationMin, onSave }: RangeEdi
   return (
     <>
       <ListGroup title={title}>
-        {EDGES.map(({ edge, icon }) => (
+        {EDGES.map((edge) => (
           <TimeRow
             key={edge}
-            icon={icon}
+            icon="Clock"
             title={t(`availability.${edge}`)}
             label={t('availability.field', { days: title, edge: t(`availability.${edge}`) })}
             value={range[edge]}

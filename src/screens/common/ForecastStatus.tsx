@@ -27,7 +27,7 @@ export function StatusLine({ color = 'text' }: { color?: 'text' | 'textMuted' })
   const isOffline = refreshFailure === 'offline';
   const zoneText = advice && describeTimeZone(format, advice.place.tz, locale.timeZone);
   return (
-    <Row wrap>
+    <Row wrap style={isOffline && styles.offline}>
       {isOffline && <Badge label={t('status.offline')} icon="WifiOff" tone="workable" />}
       {advice && (
         <AppText variant="caption" color={color}>
@@ -93,6 +93,7 @@ export function ProviderCredit() {
 }
 
 const styles = StyleSheet.create({
+  offline: { paddingTop: 8 },
   fullLine: { width: '100%' },
   credit: { paddingVertical: 2 },
   centered: { textAlign: 'center' },

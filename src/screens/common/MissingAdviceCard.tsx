@@ -3,7 +3,7 @@ import { EmptyState } from '../../components/base/EmptyState';
 import { SkeletonCards } from '../../components/base/Skeleton';
 import { useMissingAdvice } from './useMissingAdvice';
 
-/** Takes the place of a screen's advice: skeleton cards while loading, or else the cause and a way forward. */
+/** Rendered when there is no advice: skeleton cards while loading, or else the cause and a recovery action. */
 export function MissingAdviceCard({ skeletonHeights }: { skeletonHeights: number[] }) {
   const missingAdvice = useMissingAdvice();
   if (!missingAdvice) return <SkeletonCards bodyHeights={skeletonHeights} />;

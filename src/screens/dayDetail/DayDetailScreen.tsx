@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { StyleSheet, View } from 'react-native';
 import { getSky } from '../../components/advice/appearance';
+import { Button } from '../../components/base/Button';
 import { EmptyState } from '../../components/base/EmptyState';
 import { BackHeader, Screen } from '../../components/base/Screen';
 import { Hero } from '../../components/scene/Hero';
@@ -31,7 +32,9 @@ export function DayDetailScreen({ route, navigation }: NativeStackScreenProps<Da
     return (
       <Screen isTab header={header} refresh={refresh}>
         {advice ? (
-          <EmptyState icon="CalendarDays" tone="neutral" title={t('days.passed.title')} text={t('days.passed.text')} />
+          <EmptyState icon="CalendarDays" tone="neutral" title={t('days.passed.title')} text={t('days.passed.text')}>
+            <Button label={t('days.passed.action')} onPress={navigation.goBack} />
+          </EmptyState>
         ) : (
           <MissingAdviceCard skeletonHeights={SKELETON_HEIGHTS} />
         )}

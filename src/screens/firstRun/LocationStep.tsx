@@ -14,7 +14,8 @@ export function LocationStep() {
 
   async function locateDevice() {
     const outcome = await selectDeviceLocation(store);
-    if (outcome === 'denied' || outcome === 'unavailable') openSearch();
+    const hasFailed = outcome === 'denied' || outcome === 'unavailable';
+    if (hasFailed && navigation.isFocused()) openSearch();
   }
 
   return (

@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/base/Button';
+import { Button, IconButton } from '../../components/base/Button';
 import { Row } from '../../components/base/Row';
 import { Screen } from '../../components/base/Screen';
 import { Hero } from '../../components/scene/Hero';
@@ -20,16 +21,24 @@ type StepLayoutProps = {
 };
 
 export function StepLayout({ step, scene, action, children }: StepLayoutProps) {
+  const navigation = useNavigation();
   const { t } = useFormatter();
   const backgroundColor = usePalette().text;
   const stepIndex = STEP_NAMES.indexOf(step);
   const progressLabel = t('firstRun.progress', { step: stepIndex + 1, stepCount: STEP_NAMES.length });
   const progress = (
-    <Row accessible role="progressbar" aria-label={progressLabel} gap={6} style={styles.progress}>
-      {STEP_NAMES.map((name, index) => (
-        <View key={name} style={[styles.progressBar, { backgroundColor, opacity: index <= stepIndex ? 1 : 0.18 }]} />
-      ))}
-    </Row>
+    <View style={styles.toolbar}>
+      <Row accessible role="progressbar" aria-label={progressLabel} gap={6} style={styles.progress}>
+        {STEP_NAMES.map((name, index) => (
+          <View key={name} style={[styles.progressBar, { backgroundColor, opacity: index <= stepIndex ? 1 : 0.18 }]} />
+        ))}
+      </Row>
+      {stepIndex > 0 && (
+        <View style={styles.back}>
+          <IconButton isPlain icon="ChevronLeft" label={t('common.back')} onPress={navigation.goBack} />
+        </View>
+      )}
+    </View>
   );
   const footer = action && (
     <View style={styles.footer}>
@@ -53,7 +62,9 @@ export function StepLayout({ step, scene, action, children }: StepLayoutProps) {
 }
 
 const styles = StyleSheet.create({
-  progress: { paddingHorizontal: LAYOUT.textMargin, paddingTop: 14, paddingBottom: 34 },
+  progress: { paddingHorizontal: LAYOUT.textMargin, paddingTop: 14 },
+  toolbar: { height: 62 },
+  back: { paddingLeft: 6 },
   progressBar: { flex: 1, height: 4, borderRadius: 2 },
   footer: { paddingHorizontal: LAYOUT.screenMargin, paddingTop: 8, paddingBottom: 12 },
 });

@@ -27,6 +27,7 @@ function PlaceList({ title, places, selectedId, onSelect }: PlaceListProps) {
           icon="MapPin"
           title={place.label}
           subtitle={place.regionLabel}
+          isSelected={place.id === selectedId}
           trailingIcon={place.id === selectedId ? 'Check' : null}
           onPress={() => onSelect(place)}
         />

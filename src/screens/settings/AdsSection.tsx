@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import type { Appearance } from '../../components/base/Badge';
 import { ListGroup } from '../../components/base/ListGroup';
@@ -35,7 +35,7 @@ export function AdsSection() {
   const { adFree } = state.entitlement;
   const [hasPrivacyFormFailed, setHasPrivacyFormFailed] = useState(false);
   const message = getPurchaseMessage(state) ?? (hasPrivacyFormFailed && !adFree ? 'privacyOptionsFailed' : null);
-  useAnnouncement(message && t(`settings.ads.${message}`));
+  useAnnouncement(message && t(`settings.ads.${message}`), useIsFocused());
   useFocusEffect(useCallback(() => void loadPrice(store), [store]));
 
   return (

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { Linking } from 'react-native';
 import { ListGroup } from '../../components/base/ListGroup';
@@ -12,10 +13,15 @@ import type { ScheduledNotification } from '../../state/records';
 import { setNotificationEnabled, updateSettings } from '../../state/settingsActions';
 import { TimeRow } from '../common/TimeRow';
 
-function describeNextNotification(format: Formatter, scheduled: ScheduledNotification | null): string {
+function describeNextNotification(
+  format: Formatter,
+  scheduled: ScheduledNotification | null,
+  notifyTime: string,
+): string {
   if (!scheduled) return format.t('settings.notification.nonePlanned');
   const { forDate } = scheduled;
   return format.t('settings.notification.next', {
+    time: format.formatClockTime(notifyTime),
     when: format.formatDayPhrase(addDays(forDate, -1)),
     day: format.formatWeekday(forDate),
   });
@@ -29,7 +35,7 @@ export function NotificationSection() {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const problemText = notificationProblem && t(`settings.notification.${notificationProblem}`);
   const settingsAction = { label: t('common.openSettings'), onPress: () => void Linking.openSettings() };
-  useAnnouncement(problemText);
+  useAnnouncement(problemText, useIsFocused());
 
   return (
     <>
@@ -39,7 +45,7 @@ export function NotificationSection() {
           title={t('settings.notification.toggle')}
           subtitle={
             settings.notifyEnabled
-              ? describeNextNotification(format, notification.scheduled)
+              ? describeNextNotification(format, notification.scheduled, settings.notifyTime)
               : t('settings.notification.off')
           }
           value={settings.notifyEnabled}

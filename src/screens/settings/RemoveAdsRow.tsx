@@ -5,6 +5,7 @@ import { ListRow } from '../../components/base/ListRow';
 import { Touchable } from '../../components/base/Touchable';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { useAppState, useStore } from '../../state/StoreContext';
+import type { AppState } from '../../state/appState';
 import { buyAdRemoval, loadPrice } from '../../state/purchases';
 import { usePalette } from '../../theme/PaletteContext';
 
@@ -29,6 +30,7 @@ function PurchaseControl() {
   const { accent } = usePalette();
   const { price, purchaseStatus } = useAppState();
 
+  if (purchaseStatus === 'pending') return <Icon name="Clock" color="textMuted" />;
   if (purchaseStatus === 'purchasing')
     return <ActivityIndicator color={accent} aria-label={t('settings.ads.purchasing')} />;
   switch (price.status) {
@@ -47,6 +49,12 @@ function PurchaseControl() {
   }
 }
 
+function getSubtitleKey(purchaseStatus: AppState['purchaseStatus'], price: AppState['price']) {
+  if (purchaseStatus === 'purchasing') return 'purchasing';
+  if (purchaseStatus === 'pending') return 'awaitingApproval';
+  return price.status === 'loading' ? 'loadingPrice' : 'removeText';
+}
+
 export function RemoveAdsRow() {
   const { t } = useFormatter();
   const { entitlement, price, purchaseStatus } = useAppState();
@@ -61,10 +69,12 @@ export function RemoveAdsRow() {
       />
     );
   }
-  const restingText = t(price.status === 'loading' ? 'settings.ads.loadingPrice' : 'settings.ads.removeText');
-  const subtitle = purchaseStatus === 'purchasing' ? t('settings.ads.purchasing') : restingText;
   return (
-    <ListRow icon="BadgeCheck" title={t('settings.ads.remove')} subtitle={subtitle}>
+    <ListRow
+      icon="BadgeCheck"
+      title={t('settings.ads.remove')}
+      subtitle={t(`settings.ads.${getSubtitleKey(purchaseStatus, price)}`)}
+    >
       <PurchaseControl />
     </ListRow>
   );

@@ -1,18 +1,3 @@
-export type TaskQueue = {
-  /** Runs `task` after every earlier task has settled. */
-  enqueue(task: () => Promise<void>): Promise<void>;
-};
-
-export function createTaskQueue(): TaskQueue {
-  let lastTask = Promise.resolve();
-  return {
-    enqueue(task) {
-      lastTask = lastTask.then(task, task);
-      return lastTask;
-    },
-  };
-}
-
 /** For calls that stay on the device and show no prompt. */
 const DEFAULT_TIMEOUT_MS = 10_000;
 

@@ -1,4 +1,4 @@
-import type { Assessment, WindowAssessment } from '../../domain/advice/types';
+import type { Assessment, WindowAssessment, WindowConditions } from '../../domain/advice/types';
 import type { WashMode } from '../../domain/settings';
 import { useFormatter } from '../../i18n/FormatterContext';
 import { describeConditions, describeReason, describeTip } from '../../i18n/describeReason';
@@ -6,18 +6,18 @@ import { Card } from '../base/Card';
 import { InfoRow } from '../base/InfoRow';
 import { getReasonAppearance, TIP_ICONS } from './appearance';
 
-type ReasonsCardProps = { day: Assessment; recommended: WindowAssessment | undefined; washMode: WashMode };
-
-export function ReasonsCard({ day, recommended, washMode }: ReasonsCardProps) {
+export function ConditionsCard({ conditions, washMode }: { conditions: WindowConditions; washMode: WashMode }) {
   const format = useFormatter();
-  if (day.window && day.reasons.length === 0) {
-    const { text, fix } = describeConditions(format, day.conditions, washMode);
-    return (
-      <Card title={format.t('reason.title.none')}>
-        <InfoRow icon="Thermometer" tone="good" title={text} text={fix} />
-      </Card>
-    );
-  }
+  const { text, fix } = describeConditions(format, conditions, washMode);
+  return (
+    <Card title={format.t('reason.title.none')}>
+      <InfoRow icon="Thermometer" tone="good" title={text} text={fix} />
+    </Card>
+  );
+}
+
+export function ReasonsCard({ day, recommended }: { day: Assessment; recommended: WindowAssessment | undefined }) {
+  const format = useFormatter();
   return (
     <Card title={format.t(day.verdict === 'good' ? 'reason.title.avoidable' : 'reason.title.obstacles')}>
       {day.reasons.map((reason, index) => {
