@@ -20,7 +20,7 @@ export const TYPOGRAPHY = {
   label: { fontFamily: FONT_FAMILY.bold, fontSize: 13, lineHeight: 18, maxScale: 2 },
   caption: { fontFamily: FONT_FAMILY.medium, fontSize: 13, lineHeight: 18, maxScale: 2 },
   axisTitle: { fontFamily: FONT_FAMILY.bold, fontSize: 12, lineHeight: 16, maxScale: 1.25 },
-  axis: { fontFamily: FONT_FAMILY.semiBold, fontSize: 11, lineHeight: 14, maxScale: 1.25 },
+  axis: { fontFamily: FONT_FAMILY.semiBold, fontSize: 11, lineHeight: 14, maxScale: 1.2 },
 } as const;
 
 export const LAYOUT = {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { WASH_MODE_ICONS } from '../../components/advice/appearance';
 import { AppText } from '../../components/base/AppText';
 import { Icon } from '../../components/base/Icon';
-import { getWrappingStyle, Row } from '../../components/base/Row';
+import { Row } from '../../components/base/Row';
 import { Touchable } from '../../components/base/Touchable';
 import { playSelectionHaptic } from '../../components/base/haptics';
 import { useFormatter } from '../../i18n/FormatterContext';
@@ -69,9 +69,7 @@ export function TodayToolbar() {
   return (
     <View style={styles.toolbar}>
       <Row wrap justify="space-between">
-        <View style={styles.place}>
-          <PlaceButton />
-        </View>
+        <PlaceButton />
         <ModeSwitch />
       </Row>
       <View style={styles.status}>
@@ -84,7 +82,7 @@ export function TodayToolbar() {
 const styles = StyleSheet.create({
   toolbar: { paddingHorizontal: LAYOUT.textMargin, paddingTop: 4 },
   control: { minHeight: 36, flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
-  place: { ...getWrappingStyle(150), alignItems: 'flex-start' },
+
   mode: { borderRadius: 22, paddingHorizontal: 12, paddingVertical: 4 },
   status: { minHeight: 18 },
 });
