@@ -46,7 +46,6 @@ const styles = StyleSheet.create({
     borderRadius: 16,
     borderWidth: 2,
   },
-  // The field's own border is the focus indicator.
-  input: { flex: 1, minWidth: 0, minHeight: 48, fontFamily, fontSize, outlineWidth: 0, outlineStyle: 'solid' },
+  input: { flex: 1, minHeight: 48, fontFamily, fontSize },
   clear: { width: LAYOUT.touchTarget, height: LAYOUT.touchTarget, alignItems: 'center', justifyContent: 'center' },
 });
