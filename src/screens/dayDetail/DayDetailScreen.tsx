@@ -10,9 +10,10 @@ import { useFormatter } from '../../i18n/FormatterContext';
 import type { DaysStackParams } from '../../navigation/routes';
 import { useAppState } from '../../state/StoreContext';
 import { LAYOUT } from '../../theme/tokens';
-import { DayAdvice, getDayHeroProps } from '../common/DayAdvice';
+import { DayAdvice } from '../common/DayAdvice';
 import { ForecastNotices, ProviderCredit, StatusLine } from '../common/ForecastStatus';
 import { MissingAdviceCard } from '../common/MissingAdviceCard';
+import { getDayHeroProps } from '../common/getDayHeroProps';
 import { usePullToRefresh } from '../common/usePullToRefresh';
 
 const SKELETON_HEIGHTS = [24, 24];
