@@ -12,6 +12,7 @@ import {
 } from '../../../src/domain/localTime';
 import { DURATION_LIMITS, STRATEGIES, WASH_MODES } from '../../../src/domain/settings';
 import { calculateSunTimes } from '../../../src/domain/sunTimes';
+import { MILD_DRY_HOUR } from '../../fixtures/buildForecast';
 
 export const RUN_PARAMETERS = {
   seed: Number(process.env.PROPERTY_SEED ?? 20260512),
@@ -39,17 +40,6 @@ const LOCATIONS = [
   { tz: 'Asia/Krasnoyarsk', lat: 71.98, lon: 102.47, dates: ['2026-05-09', '2026-08-04', '2026-12-21'] },
   { tz: 'Antarctica/Troll', lat: -72.01, lon: 2.53, dates: ['2026-03-29', '2026-10-25', '2026-12-21'] },
 ];
-
-const MILD_WEATHER = {
-  tempC: 17,
-  windKph: 8,
-  gustKph: 14,
-  rainChancePct: 10,
-  snowChancePct: 0,
-  precipMm: 0,
-  uv: 3,
-  cloudPct: 40,
-};
 
 const SHOWER = { rainChancePct: 80, precipMm: 1 };
 
@@ -150,7 +140,7 @@ function buildHours(scenario: Scenario) {
     // A parsed forecast has at least one hour.
     if (changes.includes(null) && index > 0) continue;
     const time = toIsoString(getHourStartMs(scenario, index));
-    hoursByTime.set(time, Object.assign({ time, isDay: true, ...MILD_WEATHER }, baseChange, ...changes));
+    hoursByTime.set(time, Object.assign({ time, isDay: true, ...MILD_DRY_HOUR }, baseChange, ...changes));
   }
   return [...hoursByTime.values()];
 }
