@@ -119,15 +119,19 @@ function describeFreezingFix(context: ReasonContext, reason: ReasonOf<'cold' | '
 }
 
 function describeColdFix(context: ReasonContext, reason: ReasonOf<'cold' | 'freezing'>): string {
-  const { t } = context.format;
-  const mildestHour = describeMildestHour(context, reason);
-  if (isDayRuledOut(context)) return context.day.window && mildestHour ? mildestHour : t('reason.cold.otherDay');
+  const { format, day } = context;
+  const { t } = format;
+  const mildestText = describeMildestHour(context, reason);
+  if (isDayRuledOut(context)) return day.window && mildestText ? mildestText : t('reason.cold.otherDay');
   const avoidance = findAvoidance(context, reason);
-  if (avoidance?.direction === 'wait' && reason.mildestHour?.time === context.day.window?.start && reason.mildestHour) {
-    const temperature = context.format.formatTemperature(reason.mildestHour.tempC);
+  if (!avoidance) return joinSentences(t('reason.cold.warmWater'), mildestText);
+
+  const { mildestHour } = reason;
+  if (mildestHour && avoidance.direction === 'wait' && avoidance.time === format.formatTime(mildestHour.time)) {
+    const temperature = format.formatTemperature(mildestHour.tempC);
     return t('reason.cold.waitForMildest', { time: avoidance.time, temperature });
   }
-  return joinSentences(avoidance ? describeAvoidance(context, avoidance) : t('reason.cold.warmWater'), mildestHour);
+  return joinSentences(describeAvoidance(context, avoidance), mildestText);
 }
 
 function describeLowTemperature(context: ReasonContext, reason: ReasonOf<'cold' | 'freezing'>): Explanation {

@@ -104,3 +104,11 @@ test('a mild hour that only a partly cold wash covers names the cold, not the ou
 
   expect(hourTexts[2]).toBe('A wash fits, but part of it falls in a hot or chilly hour.');
 });
+
+test('the cold fix does not give the alternative window the temperature of another hour', () => {
+  const overrides = { '09:00': { tempC: 20 }, '10:00..13:00': { tempC: 5 }, '13:00..16:00': RAIN };
+
+  expect(describeToday({ overrides }).fixes).toContain(
+    'Wait until 16:00. If you wash anyway, the mildest dry hour is 09:00, at 20 °C.',
+  );
+});
