@@ -68,7 +68,7 @@ export const SETTINGS_SCENARIOS: Scenarios = {
     expectedText: 'Ad privacy choices',
   },
   about: { route: aboutRoute, expectedText: 'Pollen, dust and road salt' },
-  'about-rules': { route: aboutRoute, expectedText: 'No wash at home in gusts of 40 km/h or more.' },
+  'about-rules': { route: aboutRoute, expectedText: 'The next 24 hours are dry with under 30%' },
   'about-privacy': { route: aboutRoute, expectedText: 'Google’s ad network sees your IP address' },
   'about-credits': { route: aboutRoute, expectedText: 'Car Wash Weather Planner 1.0.0' },
 };
